@@ -1,0 +1,62 @@
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from dosefolio.schemas import ApiModel, EpochMilliseconds
+from dosefolio.users.schemas import PersonName
+
+
+class Relation(StrEnum):
+    SELF = "self"
+    PARENT = "parent"
+    SPOUSE = "spouse"
+    CHILD = "child"
+    OTHER = "other"
+
+
+class LinkStatus(StrEnum):
+    NONE = "none"
+    LINKED = "linked"
+    UNLINKED = "unlinked"
+
+
+BirthYear = Annotated[int, Field(ge=1900, le=2200)]
+TimeZoneName = Annotated[str, Field(min_length=1, max_length=64)]
+HealthNote = Annotated[str, Field(max_length=500)]
+EmergencyContact = Annotated[str, Field(max_length=200)]
+
+
+class MemberProfile(ApiModel):
+    """The fields of a member that a user enters."""
+
+    name: PersonName
+    relation: Relation = Field(description="Relation to the owner.")
+    birth_year: BirthYear | None
+    time_zone: TimeZoneName
+    allergies: HealthNote | None
+    conditions: HealthNote | None
+    emergency_contact: EmergencyContact | None
+
+
+class MemberLink(ApiModel):
+    """The second account that has access to a linked member."""
+
+    owner_name: str
+    linked_user_id: UUID
+    linked_user_name: str
+    is_linked_user_patient: bool
+    peer_synced_version: int = Field(
+        description="Highest member version that the account other than the caller has received."
+    )
+    peer_synced_at: EpochMilliseconds | None
+
+
+class Member(MemberProfile):
+    id: UUID
+    owner_user_id: UUID
+    link_status: LinkStatus
+    link: MemberLink | None = Field(description="Null unless `linkStatus` is `linked`.")
+    version: int
+    created_at: EpochMilliseconds

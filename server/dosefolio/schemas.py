@@ -1,0 +1,45 @@
+"""Base model and field types that every API schema uses."""
+
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import BaseModel, ConfigDict, Field, PlainSerializer, WithJsonSchema
+from pydantic.alias_generators import to_camel
+
+# 2200-01-01T00:00:00Z
+MAX_EPOCH_MILLISECONDS = 7_258_118_400_000
+
+
+class ApiModel(BaseModel):
+    """A request or response body: snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+    )
+
+
+EpochMilliseconds = Annotated[int, Field(ge=0, le=MAX_EPOCH_MILLISECONDS)]
+
+TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+
+LocalDateTime = Annotated[
+    str, Field(pattern=r"^[0-9]{4}-[0-9]{2}-[0-9]{2}T([01][0-9]|2[0-3]):[0-5][0-9]$")
+]
+
+Quantity = Annotated[
+    Decimal,
+    Field(ge=0, lt=1_000_000, decimal_places=3),
+    PlainSerializer(float, when_used="json"),
+    WithJsonSchema({"type": "number", "minimum": 0, "exclusiveMaximum": 1_000_000}),
+]
+
+PositiveQuantity = Annotated[
+    Decimal,
+    Field(gt=0, lt=1_000_000, decimal_places=3),
+    PlainSerializer(float, when_used="json"),
+    WithJsonSchema({"type": "number", "exclusiveMinimum": 0, "exclusiveMaximum": 1_000_000}),
+]
