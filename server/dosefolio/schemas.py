@@ -3,7 +3,7 @@
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, Field, PlainSerializer, WithJsonSchema
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, PlainSerializer, WithJsonSchema
 from pydantic.alias_generators import to_camel
 
 # 2200-01-01T00:00:00Z
@@ -21,6 +21,15 @@ class ApiModel(BaseModel):
         allow_inf_nan=False,
     )
 
+
+def sanitize_text(value: object) -> object:
+    """Drop NUL and replace lone surrogates with U+FFFD, since PostgreSQL stores neither."""
+    if not isinstance(value, str):
+        return value
+    return value.replace("\0", "").encode("utf-16", "surrogatepass").decode("utf-16", "replace")
+
+
+TextSanitizer = BeforeValidator(sanitize_text)
 
 EpochMilliseconds = Annotated[int, Field(ge=0, le=MAX_EPOCH_MILLISECONDS)]
 

@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
 from dosefolio.schemas import (
     ApiModel,
@@ -13,6 +13,7 @@ from dosefolio.schemas import (
     LocalDateTime,
     PositiveQuantity,
     Quantity,
+    TextSanitizer,
     TimeOfDay,
 )
 
@@ -67,9 +68,9 @@ class ScheduleMode(StrEnum):
     STOPPED = "stopped"
 
 
-MedicineName = Annotated[str, Field(min_length=1, max_length=80)]
-Instructions = Annotated[str, Field(max_length=200)]
-Strength = Annotated[str, Field(max_length=40)]
+MedicineName = Annotated[str, Field(min_length=1, max_length=80), TextSanitizer]
+Instructions = Annotated[str, Field(max_length=200), TextSanitizer]
+Strength = Annotated[str, Field(max_length=40), TextSanitizer]
 DayCount = Annotated[int, Field(ge=1, le=366)]
 IsoWeekday = Annotated[int, Field(ge=1, le=7, description="1 is Monday and 7 is Sunday.")]
 
@@ -84,6 +85,18 @@ class Medicine(ApiModel):
     is_stock_tracked: bool
     refill_threshold: Quantity
     created_at: EpochMilliseconds
+
+
+class MedicineFields(ApiModel):
+    """The changed fields of a medicine."""
+
+    name: MedicineName | MISSING = MISSING
+    record_id: UUID | MISSING | None = MISSING
+    meal_relation: MealRelation | MISSING = MISSING
+    instructions: Instructions | MISSING | None = MISSING
+    color: MedicineColor | MISSING = MISSING
+    is_stock_tracked: bool | MISSING = MISSING
+    refill_threshold: Quantity | MISSING = MISSING
 
 
 class DailyRecurrence(ApiModel):

@@ -2,9 +2,9 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
-from dosefolio.schemas import ApiModel, EpochMilliseconds
+from dosefolio.schemas import ApiModel, EpochMilliseconds, TextSanitizer
 from dosefolio.users.schemas import PersonName
 
 
@@ -23,9 +23,9 @@ class LinkStatus(StrEnum):
 
 
 BirthYear = Annotated[int, Field(ge=1900, le=2200)]
-TimeZoneName = Annotated[str, Field(min_length=1, max_length=64)]
-HealthNote = Annotated[str, Field(max_length=500)]
-EmergencyContact = Annotated[str, Field(max_length=200)]
+TimeZoneName = Annotated[str, Field(min_length=1, max_length=64), TextSanitizer]
+HealthNote = Annotated[str, Field(max_length=500), TextSanitizer]
+EmergencyContact = Annotated[str, Field(max_length=200), TextSanitizer]
 
 
 class MemberProfile(ApiModel):
@@ -60,3 +60,29 @@ class Member(MemberProfile):
     link: MemberLink | None = Field(description="Null unless `linkStatus` is `linked`.")
     version: int
     created_at: EpochMilliseconds
+
+
+class MemberFields(ApiModel):
+    """The changed fields of a member's profile."""
+
+    name: PersonName | MISSING = MISSING
+    relation: Relation | MISSING = MISSING
+    birth_year: BirthYear | MISSING | None = MISSING
+    time_zone: TimeZoneName | MISSING = MISSING
+    allergies: HealthNote | MISSING | None = MISSING
+    conditions: HealthNote | MISSING | None = MISSING
+    emergency_contact: EmergencyContact | MISSING | None = MISSING
+
+
+class MemberRemoval(ApiModel):
+    """A member that was deleted, or that the caller was unlinked from."""
+
+    member_id: UUID
+    replaced_by_member_id: UUID | None = Field(
+        description="The caller's own copy of the member, with the same row ids."
+    )
+
+
+class MemberList(ApiModel):
+    members: list[Member]
+    removals: list[MemberRemoval]

@@ -5,9 +5,9 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
-from dosefolio.schemas import ApiModel, EpochMilliseconds
+from dosefolio.schemas import ApiModel, EpochMilliseconds, TextSanitizer
 
 MAX_PAGE_BYTES = 20 * 1024 * 1024
 
@@ -26,13 +26,13 @@ class PageMimeType(StrEnum):
     PDF = "application/pdf"
 
 
-RecordTitle = Annotated[str, Field(min_length=1, max_length=80)]
-ProviderName = Annotated[str, Field(max_length=80)]
-RecordNotes = Annotated[str, Field(max_length=1000)]
+RecordTitle = Annotated[str, Field(min_length=1, max_length=80), TextSanitizer]
+ProviderName = Annotated[str, Field(max_length=80), TextSanitizer]
+RecordNotes = Annotated[str, Field(max_length=1000), TextSanitizer]
 PageOrder = Annotated[int, Field(ge=0, le=10_000)]
-ReadingLabel = Annotated[str, Field(min_length=1, max_length=60)]
+ReadingLabel = Annotated[str, Field(min_length=1, max_length=60), TextSanitizer]
 ReadingValue = Annotated[float, Field(gt=-1e12, lt=1e12)]
-ReadingUnit = Annotated[str, Field(max_length=30)]
+ReadingUnit = Annotated[str, Field(max_length=30), TextSanitizer]
 
 
 class MedicalRecord(ApiModel):
@@ -67,3 +67,30 @@ class LabReading(ApiModel):
     unit: ReadingUnit
     taken_on: date
     created_at: EpochMilliseconds
+
+
+class MedicalRecordFields(ApiModel):
+    """The changed fields of a record."""
+
+    title: RecordTitle | MISSING = MISSING
+    type: RecordType | MISSING = MISSING
+    record_date: date | MISSING = MISSING
+    doctor_name: ProviderName | MISSING | None = MISSING
+    facility: ProviderName | MISSING | None = MISSING
+    notes: RecordNotes | MISSING | None = MISSING
+    updated_at: EpochMilliseconds | MISSING = MISSING
+
+
+class RecordPageFields(ApiModel):
+    """The changed fields of a page."""
+
+    order: PageOrder | MISSING = MISSING
+
+
+class LabReadingFields(ApiModel):
+    """The changed fields of a reading."""
+
+    label: ReadingLabel | MISSING = MISSING
+    value: ReadingValue | MISSING = MISSING
+    unit: ReadingUnit | MISSING = MISSING
+    taken_on: date | MISSING = MISSING

@@ -2,11 +2,11 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
-from dosefolio.schemas import ApiModel, EpochMilliseconds
+from dosefolio.schemas import ApiModel, EpochMilliseconds, TextSanitizer
 
-PersonName = Annotated[str, Field(min_length=1, max_length=40)]
+PersonName = Annotated[str, Field(min_length=1, max_length=40), TextSanitizer]
 
 
 class TextSize(StrEnum):
@@ -22,3 +22,11 @@ class User(ApiModel):
     text_size: TextSize
     disclaimer_accepted_at: EpochMilliseconds | None
     created_at: EpochMilliseconds
+
+
+class UserUpdate(ApiModel):
+    """The changed fields of the caller's account."""
+
+    display_name: PersonName | MISSING = MISSING
+    text_size: TextSize | MISSING = MISSING
+    disclaimer_accepted_at: EpochMilliseconds | MISSING = MISSING
