@@ -1,16 +1,18 @@
 """Writes openapi.json, from which the app's API types are generated."""
 
 import json
-from pathlib import Path
 
+from dev.senders import FakeCodeSender
+from dev.settings import SERVER_DIRECTORY, DevSettings
 from dosefolio.app import create_app
 from dosefolio.live.schemas import LiveAuthentication, LiveUpdate
 
-OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
 
 def render_openapi() -> str:
-    document = create_app().openapi()
+    sender = FakeCodeSender()
+    document = create_app(DevSettings(), sender, sender).openapi()
     # OpenAPI cannot describe a WebSocket route, so FastAPI leaves its messages out.
     for message_model in (LiveAuthentication, LiveUpdate):
         document["components"]["schemas"][message_model.__name__] = (

@@ -1,9 +1,25 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import Engine, MetaData, create_engine, make_url
-from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+from pydantic import BaseModel
+from pydantic_core import from_json, to_json
+from sqlalchemy import (
+    BigInteger,
+    DateTime,
+    Double,
+    Engine,
+    Enum,
+    MetaData,
+    Numeric,
+    Text,
+    create_engine,
+    make_url,
+)
+from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
 
 class Base(DeclarativeBase):
@@ -16,15 +32,44 @@ class Base(DeclarativeBase):
             "ck": "ck_%(table_name)s_%(constraint_name)s",
         }
     )
+    registry = registry(
+        type_annotation_map={
+            str: Text,
+            int: BigInteger,
+            float: Double,
+            Decimal: Numeric(9, 3),
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(
+                StrEnum,
+                native_enum=False,
+                length=32,
+                values_callable=lambda enum_class: [item.value for item in enum_class],
+            ),
+        }
+    )
+
+    def assign_fields(self, fields: BaseModel) -> None:
+        """Copy the fields that a request set to the attributes of the same name."""
+        for name in fields.model_fields_set:
+            setattr(self, name, getattr(fields, name))
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
     # hide_parameters keeps health data out of exception messages and logs.
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         hide_parameters=True,
         pool_pre_ping=True,
+        pool_size=pool_size,
+        max_overflow=0,
+        json_serializer=to_json,
+        json_deserializer=from_json,
     )
+
+
+def convert_to_libpq_url(database_url: str) -> str:
+    """Drop SQLAlchemy's driver suffix, which psycopg does not accept."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
 async def get_session_factory(connection: HTTPConnection) -> sessionmaker[Session]:

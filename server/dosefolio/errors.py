@@ -5,6 +5,7 @@ from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from dosefolio.schemas import ApiModel
 
@@ -100,5 +101,7 @@ def describe_error(error: Exception) -> ErrorBody:
             location = ".".join(str(part) for part in first_error["loc"])
             message = f"{location}: {first_error['type']}"
             return ErrorBody(code=ErrorCode.INVALID_REQUEST, message=message)
+        case ClientDisconnect():
+            return ErrorBody(code=ErrorCode.INVALID_REQUEST, message="The body is incomplete.")
         case _:
             return ErrorBody(code=ErrorCode.INTERNAL_ERROR, message="Internal server error.")

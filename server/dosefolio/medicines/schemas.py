@@ -2,10 +2,10 @@
 
 from datetime import date
 from enum import StrEnum
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import MISSING, Field
+from pydantic import MISSING, Field, model_validator
 
 from dosefolio.schemas import (
     ApiModel,
@@ -173,6 +173,15 @@ class ScheduleVersion(ApiModel):
     schedules: list[Schedule] = Field(max_length=500)
     created_at: EpochMilliseconds
     created_by_user_id: UUID
+
+    @model_validator(mode="after")
+    def validate_scheduled_mode(self) -> Self:
+        if self.mode is ScheduleMode.SCHEDULED:
+            if not self.schedules:
+                raise ValueError("schedules is empty although mode is scheduled")
+            if self.end_date is not None and self.end_date < self.start_date:
+                raise ValueError("endDate is before startDate")
+        return self
 
 
 class DoseEvent(ApiModel):

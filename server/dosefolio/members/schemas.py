@@ -1,11 +1,14 @@
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
+from zoneinfo import available_timezones
 
-from pydantic import MISSING, Field
+from pydantic import MISSING, AfterValidator, Field
 
 from dosefolio.schemas import ApiModel, EpochMilliseconds, TextSanitizer
 from dosefolio.users.schemas import PersonName
+
+TIME_ZONE_NAMES = available_timezones()
 
 
 class Relation(StrEnum):
@@ -22,8 +25,16 @@ class LinkStatus(StrEnum):
     UNLINKED = "unlinked"
 
 
+def validate_time_zone(name: str) -> str:
+    if name not in TIME_ZONE_NAMES:
+        raise ValueError("timeZone is not an IANA time zone name")
+    return name
+
+
 BirthYear = Annotated[int, Field(ge=1900, le=2200)]
-TimeZoneName = Annotated[str, Field(min_length=1, max_length=64), TextSanitizer]
+TimeZoneName = Annotated[
+    str, Field(min_length=1, max_length=64), AfterValidator(validate_time_zone)
+]
 HealthNote = Annotated[str, Field(max_length=500), TextSanitizer]
 EmergencyContact = Annotated[str, Field(max_length=200), TextSanitizer]
 
