@@ -1,4 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    // The FormatJS polyfills contain static class blocks.
+    '@babel/plugin-transform-class-static-block',
+    'react-native-worklets/plugin',
+  ],
 };

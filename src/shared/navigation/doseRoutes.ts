@@ -1,0 +1,5 @@
+import type {LocalTime} from '../time';
+
+export type DoseRoutes = {
+  Dose: LocalTime & {memberId: string};
+};

@@ -1,0 +1,4 @@
+export type FamilyRoutes = {
+  Family: undefined;
+  JoinFamily: undefined;
+};

@@ -1,0 +1,3 @@
+export type PageRoutes = {
+  PageViewer: {memberId: string; recordId: string; pageIndex?: number};
+};

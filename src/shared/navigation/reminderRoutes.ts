@@ -1,0 +1,4 @@
+export type ReminderRoutes = {
+  ReminderSetup: undefined;
+  ReminderCheck: undefined;
+};

@@ -1,0 +1,76 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {
+  useContext,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, spacing} from '../theme';
+import {GradientFill} from './GradientFill';
+import {layoutStyles} from './layoutStyles';
+
+type ScreenProps = PropsWithChildren<{
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays below the scrolling content, above the keyboard. */
+  footer?: ReactNode;
+  /** A gradient screen also renders `LightStatusBar`. */
+  background?: 'plain' | 'gradient';
+  /** False for a child that scrolls and pads itself, such as a FlashList. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}>;
+
+export const Screen = ({
+  header,
+  footer,
+  background = 'plain',
+  isScrollable = true,
+  scrollRef,
+  children,
+}: ScreenProps): ReactNode => {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
+  return (
+    <View style={[layoutStyles.fill, styles[background], {paddingBottom}]}>
+      {background === 'gradient' && <GradientFill />}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[layoutStyles.fill, {paddingTop: insets.top}]}
+      >
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={layoutStyles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  plain: {backgroundColor: colors.background},
+  gradient: {backgroundColor: colors.accent},
+  content: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.card,
+  },
+  footer: {
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.gap,
+  },
+});

@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../theme';
+import {Text} from './Text';
+
+type ScreenTitleProps = {title: string; overline?: string; subtitle?: string};
+
+export const ScreenTitle = ({
+  title,
+  overline,
+  subtitle,
+}: ScreenTitleProps): ReactNode => (
+  <View style={styles.screenTitle}>
+    {overline ? <Text color="textSecondary">{overline}</Text> : null}
+    <Text role="heading" variant="title">
+      {title}
+    </Text>
+    {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+  </View>
+);
+
+type SectionTitleProps = {title: string};
+
+export const SectionTitle = ({title}: SectionTitleProps): ReactNode => (
+  <Text role="heading" variant="sectionTitle" style={styles.sectionTitle}>
+    {title}
+  </Text>
+);
+
+const styles = StyleSheet.create({
+  screenTitle: {gap: spacing.tiny, padding: spacing.tiny},
+  sectionTitle: {paddingHorizontal: spacing.tiny, paddingTop: spacing.small},
+});
