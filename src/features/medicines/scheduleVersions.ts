@@ -1,0 +1,49 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
+import type {ScheduleVersion} from '../../shared/api/types';
+import type {LocalDateTime} from '../../shared/time';
+import type {MemberData} from '../entities/memberData';
+
+// sequenceNumber precedes createdAt so that a wrong phone clock cannot undo a later edit.
+const groupVersionsByMedicine = weakMapMemoize(
+  (table: MemberData['scheduleVersions']) =>
+    groupBy(
+      sortBy(Object.values(table), ['sequenceNumber', 'createdAt', 'id']),
+      version => version.medicineId,
+    ),
+);
+
+/** Returns the medicine's versions, oldest first. */
+export const listScheduleVersions = (
+  data: MemberData,
+  medicineId: string,
+): ScheduleVersion[] =>
+  groupVersionsByMedicine(data.scheduleVersions)[medicineId] ?? [];
+
+export const findVersionInForce = (
+  sortedVersions: ScheduleVersion[],
+  localDateTime: LocalDateTime,
+): ScheduleVersion | undefined =>
+  sortedVersions
+    .filter(version => version.effectiveFrom <= localDateTime)
+    .at(-1);
+
+/** Returns the versions that no version replaces. More than one is a conflict between phones. */
+export const listHeadVersions = (
+  sortedVersions: ScheduleVersion[],
+): ScheduleVersion[] => {
+  const replacedIds = new Set(
+    sortedVersions.flatMap(version => version.replacedVersionIds),
+  );
+  return sortedVersions.filter(version => !replacedIds.has(version.id));
+};
+
+/** Returns the ordering fields of a new version that replaces every existing one. */
+export const getSuccessorFields = (
+  sortedVersions: ScheduleVersion[],
+): Pick<ScheduleVersion, 'sequenceNumber' | 'replacedVersionIds'> => ({
+  sequenceNumber: (sortedVersions.at(-1)?.sequenceNumber ?? 0) + 1,
+  replacedVersionIds: listHeadVersions(sortedVersions).map(
+    version => version.id,
+  ),
+});
