@@ -1,0 +1,20 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {colors} from '../../shared/theme';
+import {useAppLifecycle} from '../useAppLifecycle';
+import {RootNavigator} from './RootNavigator';
+import {navigationRef} from './RootStack';
+
+const navigationTheme = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: colors.background},
+};
+
+export const AppNavigation = (): ReactNode => {
+  useAppLifecycle();
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,149 @@
+import {groupBy, keyBy, pick, sortBy, union} from 'es-toolkit';
+import type {
+  EntitiesState,
+  QueuedMutation,
+} from '../../features/entities/entitiesSlice';
+import {
+  createEmptyMemberData,
+  type MemberData,
+} from '../../features/entities/memberData';
+
+// A table is stored in partitions named after a prefix of its row keys. This keeps each value far
+// below Android's limit of about 2 MB, and a tap rewrites only the partitions that it changed.
+//
+//   members/<id>/header                 member and sync cursor, or null once removed
+//   members/<id>/<table>/<partition>
+//   mutationQueue/<partition>
+
+export type StorageEntry = [key: string, value: string];
+
+const TABLE_NAMES = [
+  'medicines',
+  'scheduleVersions',
+  'doseEventsByDate',
+  'stockEntries',
+  'records',
+  'recordPages',
+  'labReadings',
+] as const;
+
+// One hex digit gives 16 partitions.
+const ID_PREFIX_LENGTH = 1;
+// "2027-01-1" covers ten days.
+const DATE_PREFIX_LENGTH = 9;
+// Dropping the last two digits gives 100 mutations per partition.
+const SEQUENCE_DIGIT_COUNT = 10;
+const SEQUENCE_PREFIX_LENGTH = 8;
+
+const listChangedPartitions = (
+  tablePath: string,
+  prefixLength: number,
+  previous: Record<string, unknown> = {},
+  next: Record<string, unknown> = {},
+): StorageEntry[] => {
+  if (previous === next) {
+    return [];
+  }
+  const getPartition = (key: string) => key.slice(0, prefixLength);
+  const nextKeys = Object.keys(next);
+  const changedKeys = [...Object.keys(previous), ...nextKeys].filter(
+    key => previous[key] !== next[key],
+  );
+  const keysByPartition = groupBy(nextKeys, getPartition);
+  return [...new Set(changedKeys.map(getPartition))].map(partition => [
+    `${tablePath}/${partition}`,
+    JSON.stringify(pick(next, keysByPartition[partition] ?? [])),
+  ]);
+};
+
+const listChangedMemberEntries = (
+  memberId: string,
+  previous?: MemberData,
+  next?: MemberData,
+): StorageEntry[] => {
+  const entries = TABLE_NAMES.flatMap(tableName =>
+    listChangedPartitions(
+      `members/${memberId}/${tableName}`,
+      tableName === 'doseEventsByDate' ? DATE_PREFIX_LENGTH : ID_PREFIX_LENGTH,
+      previous?.[tableName],
+      next?.[tableName],
+    ),
+  );
+  if (
+    previous?.member !== next?.member ||
+    previous?.syncedVersion !== next?.syncedVersion
+  ) {
+    const header = next ? pick(next, ['member', 'syncedVersion']) : null;
+    entries.push([`members/${memberId}/header`, JSON.stringify(header)]);
+  }
+  return entries;
+};
+
+const listChangedQueueEntries = (
+  previous: QueuedMutation[],
+  next: QueuedMutation[],
+): StorageEntry[] => {
+  if (previous === next) {
+    return [];
+  }
+  const getKey = ({sequenceNumber}: QueuedMutation) =>
+    String(sequenceNumber).padStart(SEQUENCE_DIGIT_COUNT, '0');
+  return listChangedPartitions(
+    'mutationQueue',
+    SEQUENCE_PREFIX_LENGTH,
+    keyBy(previous, getKey),
+    keyBy(next, getKey),
+  );
+};
+
+/** A removal is written as an emptied value, since a write and a delete cannot share a transaction. */
+export const listChangedEntityEntries = (
+  previous: EntitiesState,
+  next: EntitiesState,
+): StorageEntry[] => [
+  ...union(Object.keys(previous.members), Object.keys(next.members)).flatMap(
+    memberId =>
+      listChangedMemberEntries(
+        memberId,
+        previous.members[memberId],
+        next.members[memberId],
+      ),
+  ),
+  ...listChangedQueueEntries(previous.mutationQueue, next.mutationQueue),
+];
+
+const parseTable = <Row>(
+  entries: StorageEntry[],
+  tablePath: string,
+): Record<string, Row> =>
+  Object.assign(
+    {},
+    ...entries
+      .filter(([key]) => key.startsWith(`${tablePath}/`))
+      .map(([, value]) => JSON.parse(value)),
+  );
+
+export const parseEntities = (entries: StorageEntry[]): EntitiesState => {
+  const headers: Pick<MemberData, 'member' | 'syncedVersion'>[] = entries
+    .filter(([key]) => key.endsWith('/header'))
+    .flatMap(([, value]) => JSON.parse(value) ?? []);
+  const members = headers.map(({member, syncedVersion}) => {
+    const data = {...createEmptyMemberData(member), syncedVersion};
+    for (const tableName of TABLE_NAMES) {
+      Object.assign(
+        data[tableName],
+        parseTable(entries, `members/${member.id}/${tableName}`),
+      );
+    }
+    return data;
+  });
+  const mutationQueue = sortBy(
+    Object.values(parseTable<QueuedMutation>(entries, 'mutationQueue')),
+    ['sequenceNumber'],
+  );
+  return {
+    members: keyBy(members, data => data.member.id),
+    mutationQueue,
+    nextSequenceNumber: (mutationQueue.at(-1)?.sequenceNumber ?? -1) + 1,
+  };
+};

@@ -1,0 +1,55 @@
+import {
+  combineReducers,
+  createAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {accountSlice} from '../../features/account/accountSlice';
+import {entitiesReducer} from '../../features/entities/entitiesSlice';
+import {memberSettingsSlice} from '../../features/members/memberSettingsSlice';
+import {pageFilesSlice} from '../../features/pages/pageFilesSlice';
+import {pageTransfersSlice} from '../../features/pages/pageTransfersSlice';
+import {remindersSlice} from '../../features/reminders/remindersSlice';
+import {reminderStatusSlice} from '../../features/reminders/reminderStatusSlice';
+import {syncSlice} from '../../features/sync/syncSlice';
+import {syncStatusSlice} from '../../features/sync/syncStatusSlice';
+import {deviceSlice} from '../../shared/store/deviceSlice';
+import {stateCleared} from '../../shared/store/lifecycleActions';
+import type {RootState} from '../../shared/store/types';
+
+/** Each is stored as one value. `entities` is persisted too, in partitions. */
+export const PERSISTED_SLICE_NAMES = [
+  'account',
+  'memberSettings',
+  'pageTransfers',
+  'reminders',
+  'sync',
+] as const;
+
+const combinedReducer = combineReducers({
+  account: accountSlice.reducer,
+  device: deviceSlice.reducer,
+  entities: entitiesReducer,
+  memberSettings: memberSettingsSlice.reducer,
+  pageFiles: pageFilesSlice.reducer,
+  pageTransfers: pageTransfersSlice.reducer,
+  reminders: remindersSlice.reducer,
+  reminderStatus: reminderStatusSlice.reducer,
+  sync: syncSlice.reducer,
+  syncStatus: syncStatusSlice.reducer,
+});
+
+export const slicesHydrated =
+  createAction<Partial<RootState>>('app/slicesHydrated');
+
+export const rootReducer = (
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState => {
+  if (slicesHydrated.match(action)) {
+    return combinedReducer({...state, ...action.payload}, action);
+  }
+  if (stateCleared.match(action)) {
+    return combinedReducer({device: state?.device}, action);
+  }
+  return combinedReducer(state, action);
+};

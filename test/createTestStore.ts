@@ -1,0 +1,44 @@
+import {createStore, type AppStore} from '../src/app/store/createStore';
+import {selectMemberData} from '../src/features/entities/selectors';
+import type {Mutation} from '../src/shared/api/types';
+import type {Services} from '../src/shared/services/Services';
+import {MEMBER_ID} from './factories/accounts';
+import {
+  createFakeServices,
+  type FakeServices,
+} from './fakes/createFakeServices';
+import {seedAccount, type AccountSeed} from './seedAccount';
+
+export type TestStoreOptions = AccountSeed & {
+  now?: string;
+  services?: FakeServices;
+  /** Shorthand for one member, `MEMBER_ID`, with these rows. */
+  mutations?: Mutation[];
+};
+
+/** Starts the app's store on whatever `services` has stored, as a restart does. */
+export const startStore = async (services: Services) => {
+  const store = createStore(services);
+  await store.extra.persistence.loadState();
+  return store;
+};
+
+export const createTestStore = async ({
+  now,
+  services = createFakeServices(now),
+  mutations,
+  user,
+  members = [{mutations}],
+}: TestStoreOptions = {}) => {
+  const store = await startStore(services);
+  await seedAccount(store, {user, members});
+  return {store, services};
+};
+
+export const getMemberData = (store: AppStore, memberId = MEMBER_ID) => {
+  const data = selectMemberData(store.getState(), memberId);
+  if (!data) {
+    throw new Error(`memberId=${memberId} is not in the store`);
+  }
+  return data;
+};
