@@ -1,0 +1,12 @@
+import {test} from '../fixtures';
+
+test('storage cannot be read', async ({phone}) => {
+  await phone.page.addInitScript(() => {
+    IDBDatabase.prototype.transaction = () => {
+      throw new Error('simulated storage failure');
+    };
+  });
+  await phone.page.goto('/phone.html');
+  await phone.getControl('Try again').waitFor();
+  await phone.captureScreen('startup-failed');
+});
