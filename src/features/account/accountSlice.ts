@@ -1,9 +1,15 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {User} from '../../shared/api/types';
+import {isEqual} from 'es-toolkit';
+import type {Schemas, User} from '../../shared/api/types';
 import type {RootState} from '../../shared/store/types';
 
+type UserUpdate = Schemas['UserUpdate'];
+
 type AccountState = {
+  /** Includes `pendingUserUpdate`. */
   user: User | null;
+  /** Changed fields that the server has not acknowledged. */
+  pendingUserUpdate: UserUpdate | null;
   /** Stops sync and nothing else. */
   isSessionExpired: boolean;
 };
@@ -14,15 +20,38 @@ declare module '../../shared/store/types' {
   }
 }
 
-const initialState: AccountState = {user: null, isSessionExpired: false};
+const initialState: AccountState = {
+  user: null,
+  pendingUserUpdate: null,
+  isSessionExpired: false,
+};
 
 export const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
     signedIn: (state, {payload}: PayloadAction<User>) => {
-      state.user = payload;
+      state.user = {...payload, ...state.pendingUserUpdate};
       state.isSessionExpired = false;
+    },
+    userUpdated: (state, {payload}: PayloadAction<UserUpdate>) => {
+      if (state.user) {
+        Object.assign(state.user, payload);
+        state.pendingUserUpdate = {...state.pendingUserUpdate, ...payload};
+      }
+    },
+    /** `sentUpdate` is the update that the response acknowledges, or null after a read. */
+    userReceived: (
+      state,
+      {payload}: PayloadAction<{user: User; sentUpdate: UserUpdate | null}>,
+    ) => {
+      if (state.user?.id !== payload.user.id) {
+        return;
+      }
+      if (isEqual(state.pendingUserUpdate, payload.sentUpdate)) {
+        state.pendingUserUpdate = null;
+      }
+      Object.assign(state.user, {...payload.user, ...state.pendingUserUpdate});
     },
     sessionExpired: state => {
       state.isSessionExpired = state.user !== null;
@@ -30,7 +59,8 @@ export const accountSlice = createSlice({
   },
 });
 
-export const {signedIn, sessionExpired} = accountSlice.actions;
+export const {signedIn, userUpdated, userReceived, sessionExpired} =
+  accountSlice.actions;
 
 export const selectUser = (state: RootState): User | null => state.account.user;
 
