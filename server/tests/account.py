@@ -30,8 +30,11 @@ class Account:
     access_token: str
     refresh_token: str
 
+    def build_headers(self):
+        return {"Authorization": f"Bearer {self.access_token}"}
+
     def send_request(self, method, path, **options):
-        headers = {"Authorization": f"Bearer {self.access_token}"} | options.pop("headers", {})
+        headers = self.build_headers() | options.pop("headers", {})
         return self.client.request(method, path, headers=headers, **options)
 
     def get_json(self, path):

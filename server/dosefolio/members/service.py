@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -44,7 +44,7 @@ def get_or_create_member(
     if member is None:
         return get_member(session, user_id, member_id)
     # Checked after the insert, which waits for a concurrent deletion of the same id to commit.
-    if session.scalar(select(exists().where(MemberRemovalModel.member_id == member_id))):
+    if session.get(MemberRemovalModel, (user_id, member_id)) is not None:
         raise ApiError(ErrorCode.MEMBER_DELETED, "memberId belongs to a deleted member.")
     member_count = session.execute(
         select(func.count()).where(MemberModel.owner_user_id == user_id)

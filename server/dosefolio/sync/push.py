@@ -69,8 +69,13 @@ class MutationWriter:
         if insert_row(self.session, self.member, entity_type, dict(row)):
             return None
         parent = ENTITIES[entity_type].parent
-        if parent and not self._is_known_id(parent.entity_type, getattr(row, parent.column_name)):
+        if parent is None or self._is_known_id(entity_type, row.id):
+            return None
+        parent_id = getattr(row, parent.column_name)
+        if not has_tombstone(self.session, self.member, parent.entity_type, parent_id):
             return RejectionReason.NOT_FOUND
+        # The row is deleted with its parent, so that queued edits of it are not rejected.
+        delete_row(self.session, self.member, entity_type, row.id)
         return None
 
     def _apply_update(self, mutation: UpdateRow) -> RejectionReason | None:
