@@ -1,6 +1,23 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {union} from 'es-toolkit';
+import type {ReminderSound} from '../../shared/services/ReminderScheduler';
+import type {RootState} from '../../shared/store/types';
+import {DAY_MS} from '../../shared/time';
+import type {SlotId} from '../doses/slots';
 
-type RemindersState = {};
+export type Snooze = {slotId: SlotId; snoozedUntil: number};
+
+/** Settings and history of this phone, which are never sent to the server. */
+type RemindersState = {
+  isSetupComplete: boolean;
+  areMedicineNamesShown: boolean;
+  sound: ReminderSound;
+  snoozes: Snooze[];
+  /** By medicine id: its latest stock entry when the low-stock notification was shown. */
+  notifiedStockEntryIds: Record<string, string>;
+  /** By member id: the phone's zones in which the member keeps their own zone's times. */
+  acknowledgedTimeZones: Record<string, string[]>;
+};
 
 declare module '../../shared/store/types' {
   interface RootState {
@@ -8,10 +25,81 @@ declare module '../../shared/store/types' {
   }
 }
 
-const initialState: RemindersState = {};
+const initialState: RemindersState = {
+  isSetupComplete: false,
+  areMedicineNamesShown: false,
+  sound: 'chime',
+  snoozes: [],
+  notifiedStockEntryIds: {},
+  acknowledgedTimeZones: {},
+};
+
+export const isSameSlot = (first: SlotId, second: SlotId): boolean =>
+  first.memberId === second.memberId &&
+  first.localDate === second.localDate &&
+  first.timeOfDay === second.timeOfDay;
 
 export const remindersSlice = createSlice({
   name: 'reminders',
   initialState,
-  reducers: {},
+  reducers: {
+    reminderSetupCompleted: state => {
+      state.isSetupComplete = true;
+    },
+    medicineNamesShownChanged: (state, {payload}: PayloadAction<boolean>) => {
+      state.areMedicineNamesShown = payload;
+    },
+    reminderSoundChanged: (state, {payload}: PayloadAction<ReminderSound>) => {
+      state.sound = payload;
+    },
+    slotSnoozed: (state, {payload}: PayloadAction<Snooze>) => {
+      state.snoozes = state.snoozes
+        .filter(
+          ({slotId, snoozedUntil}) =>
+            !isSameSlot(slotId, payload.slotId) &&
+            snoozedUntil > payload.snoozedUntil - DAY_MS,
+        )
+        .concat(payload);
+    },
+    lowStockNotified: (
+      state,
+      {payload}: PayloadAction<{medicineId: string; stockEntryId: string}>,
+    ) => {
+      state.notifiedStockEntryIds[payload.medicineId] = payload.stockEntryId;
+    },
+    timeZoneAcknowledged: (
+      {acknowledgedTimeZones},
+      {payload}: PayloadAction<{memberId: string; timeZone: string}>,
+    ) => {
+      acknowledgedTimeZones[payload.memberId] = union(
+        acknowledgedTimeZones[payload.memberId] ?? [],
+        [payload.timeZone],
+      );
+    },
+    deviceTimeZoneAdopted: (
+      state,
+      {payload}: PayloadAction<{memberId: string}>,
+    ) => {
+      delete state.acknowledgedTimeZones[payload.memberId];
+    },
+  },
 });
+
+export const {
+  reminderSetupCompleted,
+  medicineNamesShownChanged,
+  reminderSoundChanged,
+  slotSnoozed,
+  lowStockNotified,
+  timeZoneAcknowledged,
+  deviceTimeZoneAdopted,
+} = remindersSlice.actions;
+
+export const selectIsReminderSetupComplete = (state: RootState): boolean =>
+  state.reminders.isSetupComplete;
+
+export const selectAreMedicineNamesShown = (state: RootState): boolean =>
+  state.reminders.areMedicineNamesShown;
+
+export const selectReminderSound = (state: RootState): ReminderSound =>
+  state.reminders.sound;
