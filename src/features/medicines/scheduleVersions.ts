@@ -1,5 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {groupBy, sortBy} from 'es-toolkit';
+import {compact, groupBy, sortBy} from 'es-toolkit';
 import type {ScheduleVersion} from '../../shared/api/types';
 import type {LocalDateTime} from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
@@ -47,3 +47,27 @@ export const getSuccessorFields = (
     version => version.id,
   ),
 });
+
+export type VersionTimeline = {
+  /** The version in force, or the first to come when none is. */
+  version: ScheduleVersion;
+  /** The versions that take effect later, soonest first. */
+  pendingVersions: ScheduleVersion[];
+};
+
+/** Returns null when there is no version, which happens during a pull. */
+export const findVersionTimeline = (
+  sortedVersions: ScheduleVersion[],
+  localDateTime: LocalDateTime,
+): VersionTimeline | null => {
+  const futureVersions = sortedVersions.filter(
+    ({effectiveFrom}, index) =>
+      effectiveFrom > localDateTime &&
+      !findVersionInForce(sortedVersions.slice(index + 1), effectiveFrom),
+  );
+  const [version, ...pendingVersions] = compact([
+    findVersionInForce(sortedVersions, localDateTime),
+    ...futureVersions,
+  ]);
+  return version ? {version, pendingVersions} : null;
+};

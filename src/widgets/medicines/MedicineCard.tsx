@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable} from 'react-native';
+import {isPastMedicine} from '../../features/doses/medicineState';
+import {formatMedicineName} from '../../features/medicines/formatDose';
+import {summarizeSchedule} from '../../features/medicines/summarizeSchedule';
+import {describeStock} from '../../features/stock/describeStock';
+import type {MedicineOverview} from '../../features/stock/medicineOverviews';
+import type {Member} from '../../shared/api/types';
+import {useDateTimeFormatter} from '../../shared/store/hooks';
+import {Button, Card, Icon, Row, Text, Touchable} from '../../shared/ui';
+import {LowStockBadge} from '../stock/LowStockBadge';
+import {StockBar} from '../stock/StockBar';
+import {MedicineLabel} from './MedicineLabel';
+import {MedicineStatusBadge} from './MedicineStatusBadge';
+import {useMemberToday} from './useMemberToday';
+
+type MedicineCardProps = {member: Member; overview: MedicineOverview};
+
+/** A medicine with its schedule, status and stock. Opens the medicine's detail screen. */
+export const MedicineCard = ({
+  member,
+  overview,
+}: MedicineCardProps): ReactNode => {
+  const {t} = useTranslation('stock');
+  const navigation = useNavigation();
+  const formatter = useDateTimeFormatter();
+  const {medicine, version} = overview;
+  const stock = isPastMedicine(overview) ? null : overview.stock;
+  const name = formatMedicineName(medicine.name, version.strength);
+  const summary = summarizeSchedule(version, useMemberToday(member), formatter);
+  const params = {memberId: member.id, medicineId: medicine.id};
+  const openDetail = () => navigation.navigate('MedicineDetail', params);
+
+  // The whole card takes a tap, but as one accessible control it would hide Refill from VoiceOver.
+  return (
+    <Pressable accessible={false} onPress={openDetail}>
+      <Card>
+        <Touchable label={`${name}, ${summary}`} onPress={openDetail}>
+          <MedicineLabel
+            medicine={medicine}
+            form={version.form}
+            strength={version.strength}
+            detail={summary}
+          >
+            <Icon icon={ChevronRight} color="textSecondary" />
+          </MedicineLabel>
+        </Touchable>
+        <MedicineStatusBadge state={overview} />
+        {stock?.isLow && (
+          <Row wraps justify="space-between">
+            <LowStockBadge stock={stock} />
+            <Button
+              variant="secondary"
+              size="compact"
+              label={t('refillAction')}
+              accessibilityLabel={t('refillMedicine', {name})}
+              onPress={() => navigation.navigate('Refill', params)}
+            />
+          </Row>
+        )}
+        {stock && !stock.isLow && (
+          <>
+            <StockBar stock={stock} />
+            <Text color="textSecondary">{describeStock(stock, formatter)}</Text>
+          </>
+        )}
+      </Card>
+    </Pressable>
+  );
+};
