@@ -50,3 +50,9 @@ export const deriveDoseId = (doseKey: string): string =>
 
 export const isDoseDue = (dose: Dose, now: number): boolean =>
   dose.status === 'pending' && dose.scheduledAt <= now;
+
+export const isScheduledDose = (dose: DoseOccurrence): boolean =>
+  dose.doseTimeId !== null;
+
+export const isUnanswered = (dose: DoseOccurrence): boolean =>
+  dose.answer === null;

@@ -1,5 +1,9 @@
 import type {LocalTime} from '../time';
 
+type SlotParams = LocalTime & {memberId: string};
+
 export type DoseRoutes = {
-  Dose: LocalTime & {memberId: string};
+  Dose: SlotParams;
+  LateDose: SlotParams & {doseKeys: string[]};
+  AsNeededDose: {memberId: string; medicineId: string};
 };

@@ -1,0 +1,38 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type {ComponentProps, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {undoAnswers} from '../../features/doses/undoAnswers';
+import type {DoseEvent} from '../../shared/api/types';
+import {useAppDispatch} from '../../shared/store/hooks';
+import {Button, useSaveAction} from '../../shared/ui';
+
+type UndoButtonProps = Pick<ComponentProps<typeof Button>, 'variant'> & {
+  memberId: string;
+  answers: DoseEvent[];
+  /** The time or medicine that screen readers announce after "Undo". */
+  subject: string;
+};
+
+/** Renders nothing when `answers` is empty. */
+export const UndoButton = ({
+  memberId,
+  answers,
+  subject,
+  variant = 'neutral',
+}: UndoButtonProps): ReactNode => {
+  const {t} = useTranslation('doses');
+  const dispatch = useAppDispatch();
+  const {runSave} = useSaveAction();
+  return (
+    answers.length > 0 && (
+      <Button
+        variant={variant}
+        size="compact"
+        icon={Undo2}
+        label={t('actions.undo')}
+        accessibilityLabel={`${t('actions.undo')}: ${subject}`}
+        onPress={() => runSave(() => dispatch(undoAnswers(memberId, answers)))}
+      />
+    )
+  );
+};
