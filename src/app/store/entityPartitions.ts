@@ -2,7 +2,7 @@ import {groupBy, keyBy, pick, sortBy, union} from 'es-toolkit';
 import type {
   EntitiesState,
   QueuedMutation,
-} from '../../features/entities/entitiesSlice';
+} from '../../features/entities/entitiesState';
 import {
   createEmptyMemberData,
   type MemberData,

@@ -26,6 +26,10 @@ export const writeStateChanges = async (
   next: RootState,
 ): Promise<void> => {
   const userId = next.account.user?.id;
+  if (previous.account.user && previous.account.user.id !== userId) {
+    // The previous user's queue would be sent with the next user's token.
+    throw new Error('account.user.id cannot change without clearState');
+  }
   const entries: StorageEntry[] = [
     ...listChangedEntityEntries(previous.entities, next.entities),
     ...PERSISTED_SLICE_NAMES.filter(name => previous[name] !== next[name]).map(

@@ -1,5 +1,5 @@
-import type {Mutation} from '../../shared/api/types';
-import {deleteRow} from './deleteRow';
+import type {Mutation, Schemas} from '../../shared/api/types';
+import {deleteRows} from './deleteRows';
 import type {MemberData} from './memberData';
 import {upsertRows} from './upsertRows';
 
@@ -11,7 +11,7 @@ export const applyMutation = (
     return upsertRows(data, {[mutation.entityType]: [mutation.row]});
   }
   if (mutation.operation === 'delete') {
-    return deleteRow(data, mutation.entityType, mutation.id);
+    return deleteRows(data, [mutation]);
   }
   if (mutation.entityType === 'member') {
     return {...data, member: {...data.member, ...mutation.fields}};
@@ -21,4 +21,29 @@ export const applyMutation = (
   return row
     ? upsertRows(data, {[mutation.entityType]: [{...row, ...mutation.fields}]})
     : data;
+};
+
+const groupCreatedRows = (
+  mutations: Mutation[],
+): Partial<Schemas['RowsByEntityType']> => {
+  const rowsByEntityType: Partial<Schemas['RowsByEntityType']> = {};
+  for (const mutation of mutations) {
+    if (mutation.operation === 'create') {
+      const rows: {id: string}[] = (rowsByEntityType[mutation.entityType] ??=
+        []);
+      rows.push(mutation.row);
+    }
+  }
+  return rowsByEntityType;
+};
+
+/** Applies all creates, then the updates, then all deletes, since a deleted id never returns. */
+export const applyMutations = (
+  data: MemberData,
+  mutations: Mutation[],
+): MemberData => {
+  const updates = mutations.filter(mutation => mutation.operation === 'update');
+  const deletes = mutations.filter(mutation => mutation.operation === 'delete');
+  const dataWithCreates = upsertRows(data, groupCreatedRows(mutations));
+  return deleteRows(updates.reduce(applyMutation, dataWithCreates), deletes);
 };

@@ -1,24 +1,30 @@
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
-import {omit} from 'es-toolkit';
-import type {Member, MemberProfile, Mutation} from '../../shared/api/types';
-import {applyMutation} from './applyMutation';
-import {createEmptyMemberData, type MemberData} from './memberData';
-
-type MemberMutation =
-  | {operation: 'createMember'; profile: MemberProfile}
-  | {operation: 'deleteMember'};
-
-export type QueuedMutation = {
-  sequenceNumber: number;
-  memberId: string;
-  mutation: Mutation | MemberMutation;
-};
-
-export type EntitiesState = {
-  members: Record<string, MemberData>;
-  mutationQueue: QueuedMutation[];
-  nextSequenceNumber: number;
-};
+import type {
+  ChangesPage,
+  Member,
+  MemberProfile,
+  Mutation,
+} from '../../shared/api/types';
+import type {EntitiesState} from './entitiesState';
+import {
+  queueMemberCreation,
+  queueMemberDeletion,
+  queueMutations,
+} from './localChanges';
+import {
+  discardRejections,
+  receiveResults,
+  retryRejections,
+  type ResultsBySequenceNumber,
+  type SubjectKey,
+} from './mutationResults';
+import {
+  receiveChanges,
+  receiveMember,
+  removeMember,
+  replaceMember,
+  type MemberReplacement,
+} from './serverChanges';
 
 declare module '../../shared/store/types' {
   interface RootState {
@@ -36,8 +42,39 @@ export const memberCreated = createAction<{
   profile: MemberProfile;
 }>('entities/memberCreated');
 
+/** The user deleted the member on this phone. `memberRemoved` follows once the server agrees. */
 export const memberDeleted = createAction<{memberId: string}>(
   'entities/memberDeleted',
+);
+
+/** The member no longer exists for this user. */
+export const memberRemoved = createAction<{memberId: string}>(
+  'entities/memberRemoved',
+);
+
+/** The user is an unlinked patient, whose own copy has the same row ids under a new member id. */
+export const memberReplaced = createAction<MemberReplacement>(
+  'entities/memberReplaced',
+);
+
+export const membersReceived = createAction<Member[]>(
+  'entities/membersReceived',
+);
+
+export const changesReceived = createAction<ChangesPage>(
+  'entities/changesReceived',
+);
+
+export const resultsReceived = createAction<ResultsBySequenceNumber>(
+  'entities/resultsReceived',
+);
+
+export const rejectionsRetried = createAction<SubjectKey>(
+  'entities/rejectionsRetried',
+);
+
+export const rejectionsDiscarded = createAction<SubjectKey>(
+  'entities/rejectionsDiscarded',
 );
 
 const initialState: EntitiesState = {
@@ -46,61 +83,40 @@ const initialState: EntitiesState = {
   nextSequenceNumber: 0,
 };
 
-const enqueueMutations = (
-  state: EntitiesState,
-  memberId: string,
-  mutations: QueuedMutation['mutation'][],
-): EntitiesState => ({
-  ...state,
-  mutationQueue: state.mutationQueue.concat(
-    mutations.map((mutation, index) => ({
-      sequenceNumber: state.nextSequenceNumber + index,
-      memberId,
-      mutation,
-    })),
-  ),
-  nextSequenceNumber: state.nextSequenceNumber + mutations.length,
-});
-
-const setMemberData = (
-  state: EntitiesState,
-  data: MemberData,
-): EntitiesState => ({
-  ...state,
-  members: {...state.members, [data.member.id]: data},
-});
-
 // Written without createSlice because Immer would deep-freeze every stored row.
 export const entitiesReducer = (
   state: EntitiesState = initialState,
   action: UnknownAction,
 ): EntitiesState => {
   if (mutationsQueued.match(action)) {
-    const {memberId, mutations} = action.payload;
-    const data = state.members[memberId];
-    return data
-      ? enqueueMutations(
-          setMemberData(state, mutations.reduce(applyMutation, data)),
-          memberId,
-          mutations,
-        )
-      : state;
+    return queueMutations(state, action.payload);
   }
   if (memberCreated.match(action)) {
-    const {member, profile} = action.payload;
-    return enqueueMutations(
-      setMemberData(state, createEmptyMemberData(member)),
-      member.id,
-      [{operation: 'createMember', profile}],
-    );
+    return queueMemberCreation(state, action.payload);
   }
   if (memberDeleted.match(action)) {
-    const {memberId} = action.payload;
-    return enqueueMutations(
-      {...state, members: omit(state.members, [memberId])},
-      memberId,
-      [{operation: 'deleteMember'}],
-    );
+    return queueMemberDeletion(state, action.payload.memberId);
+  }
+  if (memberRemoved.match(action)) {
+    return removeMember(state, action.payload.memberId);
+  }
+  if (memberReplaced.match(action)) {
+    return replaceMember(state, action.payload);
+  }
+  if (membersReceived.match(action)) {
+    return action.payload.reduce(receiveMember, state);
+  }
+  if (changesReceived.match(action)) {
+    return receiveChanges(state, action.payload);
+  }
+  if (resultsReceived.match(action)) {
+    return receiveResults(state, action.payload);
+  }
+  if (rejectionsRetried.match(action)) {
+    return retryRejections(state, action.payload);
+  }
+  if (rejectionsDiscarded.match(action)) {
+    return discardRejections(state, action.payload);
   }
   return state;
 };

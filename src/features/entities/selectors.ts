@@ -1,4 +1,5 @@
 import type {RootState} from '../../shared/store/types';
+import type {QueuedMutation} from './entitiesState';
 import type {MemberData} from './memberData';
 
 export const selectMemberDataById = (
@@ -10,3 +11,6 @@ export const selectMemberData = (
   state: RootState,
   memberId: string,
 ): MemberData | undefined => state.entities.members[memberId];
+
+export const selectMutationQueue = (state: RootState): QueuedMutation[] =>
+  state.entities.mutationQueue;

@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-type SyncState = {};
+type SyncState = {hasCompletedFirstSync: boolean};
 
 declare module '../../shared/store/types' {
   interface RootState {
@@ -8,10 +8,16 @@ declare module '../../shared/store/types' {
   }
 }
 
-const initialState: SyncState = {};
+const initialState: SyncState = {hasCompletedFirstSync: false};
 
 export const syncSlice = createSlice({
   name: 'sync',
   initialState,
-  reducers: {},
+  reducers: {
+    firstSyncCompleted: state => {
+      state.hasCompletedFirstSync = true;
+    },
+  },
 });
+
+export const {firstSyncCompleted} = syncSlice.actions;

@@ -1,12 +1,17 @@
 import {Mutex} from 'async-mutex';
+import {isEqual} from 'es-toolkit';
 import createClient, {type Client} from 'openapi-fetch';
 import type {ApiTransport} from '../services/ApiTransport';
 import type {TokenStorage} from '../services/deviceServices';
-import {ApiError, getResponseData, NetworkError} from './errors';
+import {
+  ApiError,
+  getResponseData,
+  NetworkError,
+  UNAUTHORIZED_STATUS,
+} from './errors';
 import type {paths} from './schema';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-const UNAUTHORIZED = 401;
 
 export type Api = {
   /** Sends no token. */
@@ -17,6 +22,9 @@ export type Api = {
     send: (accessToken: string) => Promise<Result>,
   ) => Promise<Result>;
 };
+
+const createUnauthorizedError = (): ApiError =>
+  new ApiError(UNAUTHORIZED_STATUS, 'unauthenticated');
 
 export const createApi = (
   transport: ApiTransport,
@@ -44,35 +52,44 @@ export const createApi = (
 
   const expireSession = async (): Promise<never> => {
     await onSessionExpired();
-    throw new ApiError(UNAUTHORIZED, 'unauthenticated');
+    throw createUnauthorizedError();
   };
 
   const refreshMutex = new Mutex();
+  let lastRefresh: {rejectedToken: string; accessToken: string} | null = null;
 
-  // Requests that were rejected with the same token share one refresh.
+  // Requests that were rejected with the same token share one refresh. A sign-out or sign-in can
+  // replace the stored tokens at any point, and a request must never continue in another session.
   const refreshAccessToken = (rejectedToken: string): Promise<string> =>
     refreshMutex.runExclusive(async () => {
-      const tokens =
+      const {accessToken, refreshToken} =
         (await tokenStorage.readTokens()) ?? (await expireSession());
-      if (tokens.accessToken !== rejectedToken) {
-        return tokens.accessToken;
+      if (accessToken !== rejectedToken) {
+        if (isEqual(lastRefresh, {rejectedToken, accessToken})) {
+          return accessToken;
+        }
+        throw createUnauthorizedError();
       }
       const result = await publicClient.POST('/auth/refresh', {
-        body: {refreshToken: tokens.refreshToken},
+        body: {refreshToken},
       });
-      if (result.response.status === UNAUTHORIZED) {
+      if ((await tokenStorage.readTokens())?.refreshToken !== refreshToken) {
+        throw createUnauthorizedError();
+      }
+      if (result.error?.code === 'unauthenticated') {
         return expireSession();
       }
-      const refreshedTokens = getResponseData(result);
-      await tokenStorage.writeTokens(refreshedTokens);
-      return refreshedTokens.accessToken;
+      const tokens = getResponseData(result);
+      await tokenStorage.writeTokens(tokens);
+      lastRefresh = {rejectedToken, accessToken: tokens.accessToken};
+      return tokens.accessToken;
     });
 
   const sendAuthorized: Api['sendAuthorized'] = async send => {
     const {accessToken} =
       (await tokenStorage.readTokens()) ?? (await expireSession());
     const result = await send(accessToken);
-    return result.status === UNAUTHORIZED
+    return result.status === UNAUTHORIZED_STATUS
       ? send(await refreshAccessToken(accessToken))
       : result;
   };

@@ -1,5 +1,7 @@
 import type {ErrorCode, Schemas} from './types';
 
+export const UNAUTHORIZED_STATUS = 401;
+
 /** The server answered with an error status. `code` is null when a proxy answered for it. */
 export class ApiError extends Error {
   constructor(

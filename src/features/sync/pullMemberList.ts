@@ -1,0 +1,57 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {union} from 'es-toolkit';
+import {getResponseData} from '../../shared/api/errors';
+import type {Member, Schemas} from '../../shared/api/types';
+import type {RootState} from '../../shared/store/types';
+import {
+  memberRemoved,
+  memberReplaced,
+  membersReceived,
+} from '../entities/entitiesSlice';
+import {selectMemberDataById, selectMutationQueue} from '../entities/selectors';
+import {
+  memberNotificationsChanged,
+  memberSelected,
+} from '../members/memberSettingsSlice';
+import {selectAreNotificationsEnabled} from '../members/selectors';
+import type {SyncRun} from './syncRun';
+
+/** Includes a deleted member whose mutations are still queued. */
+export const listLocalMemberIds = (state: RootState): string[] =>
+  union(
+    Object.keys(selectMemberDataById(state)),
+    selectMutationQueue(state).map(entry => entry.memberId),
+  );
+
+const listRemovalActions = (
+  state: RootState,
+  {memberId, replacedByMemberId}: Schemas['MemberRemoval'],
+  members: Member[],
+): UnknownAction[] => {
+  // The copy is absent if the user has since deleted it on another phone.
+  const copy = members.find(member => member.id === replacedByMemberId);
+  if (!copy) {
+    return [memberRemoved({memberId})];
+  }
+  const isEnabled = selectAreNotificationsEnabled(state, memberId);
+  const isSelected = state.memberSettings.selectedMemberId === memberId;
+  return [
+    memberNotificationsChanged({memberId: copy.id, isEnabled}),
+    memberReplaced({memberId, replacedByMemberId: copy.id}),
+    ...(isSelected ? [memberSelected(copy.id)] : []),
+  ];
+};
+
+/** Only an explicit removal deletes local data. A member's absence from the list does not. */
+export const pullMemberList = async (run: SyncRun): Promise<void> => {
+  const {members, removals} = getResponseData(
+    await run.getClient().GET('/members'),
+  );
+  await run.commit(state => {
+    const localMemberIds = listLocalMemberIds(state);
+    const removalActions = removals
+      .filter(removal => localMemberIds.includes(removal.memberId))
+      .flatMap(removal => listRemovalActions(state, removal, members));
+    return [...removalActions, membersReceived(members)];
+  });
+};
