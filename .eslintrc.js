@@ -1,7 +1,7 @@
 // A directory may import only from the entries before it.
 const LAYERS = [['shared'], ['features'], ['widgets'], ['screens'], ['app']];
 const FEATURE_LAYERS = [
-  ['entities', 'account'],
+  ['entities', 'account', 'medicineNames'],
   ['members', 'medicines', 'records'],
   ['doses', 'pages'],
   ['stock'],

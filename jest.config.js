@@ -6,6 +6,7 @@ const transformedPackages = [
   '@react-navigation',
   '@formatjs',
   '@notifee',
+  '@sentry',
   '@shopify/flash-list',
   'gifted-charts-core',
   'lucide-react-native',

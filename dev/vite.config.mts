@@ -1,6 +1,7 @@
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig, type Plugin} from 'vite';
+import {pdfViewerPlugin} from './pdf/pdfViewerPlugin.mts';
 
 // The .web.* extensions select the browser implementations that libraries ship.
 const extensions = [
@@ -47,7 +48,7 @@ const workletsPlugin: Plugin = {
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   clearScreen: false,
-  plugins: [workletsPlugin, react()],
+  plugins: [workletsPlugin, react(), pdfViewerPlugin],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',

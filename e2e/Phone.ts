@@ -28,11 +28,11 @@ export class Phone {
   async launchSeeded({
     now,
     user,
-    members,
+    ...otherFields
   }: AccountSeed & {now?: string} = {}): Promise<void> {
     await this.launch(now);
     await this.setOnline(false);
-    const seed = {members, user: {textSize: this.textSize, ...user}};
+    const seed = {...otherFields, user: {textSize: this.textSize, ...user}};
     await this.page.evaluate(
       accountSeed => window.phoneControls.seedAccount(accountSeed),
       seed,

@@ -27,11 +27,10 @@ export const createTestStore = async ({
   now,
   services = createFakeServices(now),
   mutations,
-  user,
-  members = [{mutations}],
+  ...seed
 }: TestStoreOptions = {}) => {
   const store = await startStore(services);
-  await seedAccount(store, {user, members});
+  await seedAccount(store, {members: [{mutations}], ...seed});
   return {store, services};
 };
 

@@ -4,18 +4,24 @@ import {
   memberCreated,
   mutationsQueued,
 } from '../src/features/entities/entitiesSlice';
+import {reminderSetupCompleted} from '../src/features/reminders/remindersSlice';
+import {firstSyncCompleted} from '../src/features/sync/syncSlice';
 import type {Member, Mutation, User} from '../src/shared/api/types';
 import {createMember, createUser} from './factories/accounts';
 
 export type MemberSeed = {member?: Partial<Member>; mutations?: Mutation[]};
 
 /** Defaults to the user's own member, `MEMBER_ID`, with no rows. */
-export type AccountSeed = {user?: Partial<User>; members?: MemberSeed[]};
+export type AccountSeed = {
+  user?: Partial<User>;
+  members?: MemberSeed[];
+  isReminderSetupComplete?: boolean;
+};
 
 /** Puts a loaded store in the state of a signed-in phone, without a server. */
 export const seedAccount = async (
   store: AppStore,
-  {user, members = [{}]}: AccountSeed,
+  {user, members = [{}], isReminderSetupComplete = true}: AccountSeed,
 ): Promise<void> => {
   await store.extra.services.tokenStorage.writeTokens({
     accessToken: 'access-token',
@@ -30,5 +36,7 @@ export const seedAccount = async (
         mutationsQueued({memberId: member.id, mutations}),
       ];
     }),
+    ...(isReminderSetupComplete ? [reminderSetupCompleted()] : []),
+    firstSyncCompleted(),
   ]);
 };

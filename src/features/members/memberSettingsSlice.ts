@@ -5,6 +5,8 @@ type MemberSettingsState = {
   selectedMemberId: string | null;
   /** A member without an entry rings. */
   areNotificationsEnabled: Record<string, boolean>;
+  /** By member id: the linked account's changes that the user has acknowledged. */
+  dismissedChangeIds: Record<string, string[]>;
 };
 
 declare module '../../shared/store/types' {
@@ -16,12 +18,19 @@ declare module '../../shared/store/types' {
 const initialState: MemberSettingsState = {
   selectedMemberId: null,
   areNotificationsEnabled: {},
+  dismissedChangeIds: {},
 };
 
 export const memberSettingsSlice = createSlice({
   name: 'memberSettings',
   initialState,
   reducers: {
+    changesDismissed: (
+      state,
+      {payload}: PayloadAction<{memberId: string; changeIds: string[]}>,
+    ) => {
+      state.dismissedChangeIds[payload.memberId] = payload.changeIds;
+    },
     memberSelected: (state, {payload}: PayloadAction<string>) => {
       state.selectedMemberId = payload;
     },
@@ -34,5 +43,5 @@ export const memberSettingsSlice = createSlice({
   },
 });
 
-export const {memberSelected, memberNotificationsChanged} =
+export const {changesDismissed, memberSelected, memberNotificationsChanged} =
   memberSettingsSlice.actions;
