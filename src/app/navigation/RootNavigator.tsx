@@ -9,6 +9,7 @@ import {pageScreens} from './pageScreens';
 import {recordScreens} from './recordScreens';
 import {reminderScreens} from './reminderScreens';
 import {RootStack} from './RootStack';
+import {syncScreens} from './syncScreens';
 import {TabNavigator} from './TabNavigator';
 
 export const RootNavigator = (): ReactNode => (
@@ -23,5 +24,6 @@ export const RootNavigator = (): ReactNode => (
     {pageScreens}
     {recordScreens}
     {reminderScreens}
+    {syncScreens}
   </RootStack.Navigator>
 );

@@ -25,7 +25,7 @@ export const isSubjectCreation = (entry: QueuedMutation): boolean =>
   (entry.mutation.operation === 'create' &&
     entry.mutation.row.id === entry.subject.id);
 
-const hasSubject = (entry: QueuedMutation, key: SubjectKey): boolean =>
+export const hasSubject = (entry: QueuedMutation, key: SubjectKey): boolean =>
   entry.memberId === key.memberId && entry.subject.id === key.subjectId;
 
 /** Returns what is left of `rejected`, so that it cannot undo a later correction. */

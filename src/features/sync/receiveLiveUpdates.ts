@@ -34,19 +34,19 @@ const listenUntilClosed = (
     const closeSocket = () => socket.close();
     signal.addEventListener('abort', closeSocket);
     // Android ignores close() on a socket that is still connecting.
-    socket.onopen = () =>
+    socket.addEventListener('open', () =>
       signal.aborted
         ? closeSocket()
-        : socket.send(JSON.stringify(authentication));
-    socket.onmessage = onMessage;
-    // A close event follows every error.
-    socket.onerror = noop;
-    socket.onclose = ({code}) => {
+        : socket.send(JSON.stringify(authentication)),
+    );
+    socket.addEventListener('message', onMessage);
+    // Also follows every error.
+    socket.addEventListener('close', ({code}) => {
       signal.removeEventListener('abort', closeSocket);
       const isUnauthorized =
         code === UNAUTHENTICATED_CLOSE_CODE && !signal.aborted;
       resolve({status: isUnauthorized ? UNAUTHORIZED_STATUS : OK_STATUS});
-    };
+    });
   });
 
 /** Keeps a WebSocket open until `signal` aborts, and syncs on each message. */

@@ -10,6 +10,7 @@ import type {MedicineRoutes} from './medicineRoutes';
 import type {PageRoutes} from './pageRoutes';
 import type {RecordRoutes} from './recordRoutes';
 import type {ReminderRoutes} from './reminderRoutes';
+import type {SyncRoutes} from './syncRoutes';
 
 export type TabRoutes = {
   Home: undefined;
@@ -28,7 +29,8 @@ export type RootRoutes = {
   MedicineRoutes &
   PageRoutes &
   RecordRoutes &
-  ReminderRoutes;
+  ReminderRoutes &
+  SyncRoutes;
 
 export type ScreenProps<RouteName extends keyof RootRoutes> =
   NativeStackScreenProps<RootRoutes, RouteName>;
