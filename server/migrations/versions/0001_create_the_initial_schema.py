@@ -93,6 +93,7 @@ def create_account_tables() -> None:
         sa.Column("id", sa.BigInteger, sa.Identity(), primary_key=True),
         sa.Column("key", sa.LargeBinary, nullable=False),
         sa.Column("expires_at", TIMESTAMP, nullable=False),
+        sa.Index(None, "key", "expires_at"),
     )
 
 
