@@ -1,7 +1,11 @@
 import {compact, groupBy, sortBy, uniq, upperFirst} from 'es-toolkit';
 import type {MealRelation, Schedule} from '../../shared/api/types';
 import {i18n} from '../../shared/i18n';
-import {addDays, type DateTimeFormatter} from '../../shared/time';
+import {
+  addDays,
+  type DateTimeFormatter,
+  type TimeOfDay,
+} from '../../shared/time';
 import {formatDose} from './formatDose';
 import {findRegimenEndDate, isAsNeeded, isTaper, type Regimen} from './regimen';
 
@@ -16,11 +20,11 @@ export const formatList = (items: string[]): string =>
     : items.join('');
 
 export const formatTimes = (
-  schedules: Schedule[],
+  items: {timeOfDay: TimeOfDay}[],
   {formatTime}: DateTimeFormatter,
 ): string =>
   formatList(
-    uniq(schedules.map(schedule => schedule.timeOfDay))
+    uniq(items.map(item => item.timeOfDay))
       .sort()
       .map(formatTime),
   );

@@ -17,12 +17,12 @@ export const applyMovement = (
   }
 };
 
-export const replayMovements = (movements: StockMovement[]): number =>
-  convertFromThousandths(movements.reduce(applyMovement, 0));
-
 /** Returns the quantity in stock, in the medicine's dose unit. */
 export const calculateStock = (
   data: MemberData,
   medicineId: string,
   now: number,
-): number => replayMovements(listStockMovements(data, medicineId, now));
+): number =>
+  convertFromThousandths(
+    listStockMovements(data, medicineId, now).reduce(applyMovement, 0),
+  );

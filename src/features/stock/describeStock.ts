@@ -20,12 +20,14 @@ export const describeQuantityLeft = ({
 
 /** "enough for 23 days", "runs out on 12 Feb" or "enough for the whole course". */
 export const describeForecast = (
-  {forecast}: StockSummary,
+  {forecast, quantity}: StockSummary,
   {formatDate}: DateTimeFormatter,
 ): string | null => {
   switch (forecast.kind) {
     case 'daysLeft':
-      return t('forecast.daysLeft', {count: forecast.daysLeft});
+      return quantity === 0
+        ? null
+        : t('forecast.daysLeft', {count: forecast.daysLeft});
     case 'runOutDate':
       return forecast.daysLeft === 0
         ? t('forecast.runsOutToday')

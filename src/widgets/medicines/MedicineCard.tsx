@@ -11,11 +11,11 @@ import type {MedicineOverview} from '../../features/stock/medicineOverviews';
 import type {Member} from '../../shared/api/types';
 import {useDateTimeFormatter} from '../../shared/store/hooks';
 import {Button, Card, Icon, Row, Text, Touchable} from '../../shared/ui';
+import {useMemberTime} from '../doses/useMemberTime';
 import {LowStockBadge} from '../stock/LowStockBadge';
 import {StockBar} from '../stock/StockBar';
 import {MedicineLabel} from './MedicineLabel';
 import {MedicineStatusBadge} from './MedicineStatusBadge';
-import {useMemberToday} from './useMemberToday';
 
 type MedicineCardProps = {member: Member; overview: MedicineOverview};
 
@@ -27,10 +27,11 @@ export const MedicineCard = ({
   const {t} = useTranslation('stock');
   const navigation = useNavigation();
   const formatter = useDateTimeFormatter();
+  const {today} = useMemberTime(member);
   const {medicine, version} = overview;
   const stock = isPastMedicine(overview) ? null : overview.stock;
   const name = formatMedicineName(medicine.name, version.strength);
-  const summary = summarizeSchedule(version, useMemberToday(member), formatter);
+  const summary = summarizeSchedule(version, today, formatter);
   const params = {memberId: member.id, medicineId: medicine.id};
   const openDetail = () => navigation.navigate('MedicineDetail', params);
 
