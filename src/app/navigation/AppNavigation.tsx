@@ -4,6 +4,7 @@ import {colors} from '../../shared/theme';
 import {useAppLifecycle} from '../useAppLifecycle';
 import {RootNavigator} from './RootNavigator';
 import {navigationRef} from './RootStack';
+import {useNotificationNavigation} from './useNotificationNavigation';
 
 const navigationTheme = {
   ...DefaultTheme,
@@ -12,8 +13,14 @@ const navigationTheme = {
 
 export const AppNavigation = (): ReactNode => {
   useAppLifecycle();
+  const showOpenedTarget = useNotificationNavigation();
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={showOpenedTarget}
+      onStateChange={showOpenedTarget}
+    >
       <RootNavigator />
     </NavigationContainer>
   );

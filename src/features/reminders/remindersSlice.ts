@@ -1,9 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {union} from 'es-toolkit';
+import {mapKeys, union} from 'es-toolkit';
 import type {ReminderSound} from '../../shared/services/ReminderScheduler';
 import type {RootState} from '../../shared/store/types';
 import {DAY_MS} from '../../shared/time';
 import type {SlotId} from '../doses/slots';
+import {memberReplaced} from '../entities/entitiesSlice';
 
 export type Snooze = {slotId: SlotId; snoozedUntil: number};
 
@@ -17,6 +18,8 @@ type RemindersState = {
   notifiedStockEntryIds: Record<string, string>;
   /** By member id: the phone's zones in which the member keeps their own zone's times. */
   acknowledgedTimeZones: Record<string, string[]>;
+  /** By the id of a replaced member, which a displayed notification can still carry. */
+  replacementMemberIds: Record<string, string>;
 };
 
 declare module '../../shared/store/types' {
@@ -32,6 +35,7 @@ const initialState: RemindersState = {
   snoozes: [],
   notifiedStockEntryIds: {},
   acknowledgedTimeZones: {},
+  replacementMemberIds: {},
 };
 
 export const isSameSlot = (first: SlotId, second: SlotId): boolean =>
@@ -83,6 +87,20 @@ export const remindersSlice = createSlice({
       delete state.acknowledgedTimeZones[payload.memberId];
     },
   },
+  extraReducers: builder =>
+    builder.addCase(memberReplaced, (state, {payload}) => {
+      const {memberId, replacedByMemberId} = payload;
+      for (const {slotId} of state.snoozes) {
+        if (slotId.memberId === memberId) {
+          slotId.memberId = replacedByMemberId;
+        }
+      }
+      state.acknowledgedTimeZones = mapKeys(
+        state.acknowledgedTimeZones,
+        (_timeZones, id) => (id === memberId ? replacedByMemberId : id),
+      );
+      state.replacementMemberIds[memberId] = replacedByMemberId;
+    }),
 });
 
 export const {

@@ -3,7 +3,8 @@ import {selectNow} from '../../shared/store/deviceSlice';
 import type {AppThunk, RootState} from '../../shared/store/types';
 import {MINUTE_MS} from '../../shared/time';
 import type {SlotId} from '../doses/slots';
-import {isSameSlot, slotSnoozed} from './remindersSlice';
+import {includesSlot, type Reminder} from './reminder';
+import {isSameSlot, slotSnoozed, type Snooze} from './remindersSlice';
 
 const SNOOZE_DURATION_MS = 10 * MINUTE_MS;
 
@@ -29,3 +30,12 @@ export const selectSnoozedUntil = (
       isSameSlot(snooze.slotId, slotId) &&
       snooze.snoozedUntil > selectNow(state),
   )?.snoozedUntil ?? null;
+
+/** Includes a snooze that has already rung, since it still replaces the follow-ups. */
+export const findLatestSnooze = (
+  state: RootState,
+  reminder: Reminder,
+): Snooze | undefined =>
+  state.reminders.snoozes
+    .filter(({slotId}) => includesSlot(reminder, slotId))
+    .at(-1);

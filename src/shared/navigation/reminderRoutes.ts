@@ -1,4 +1,6 @@
 export type ReminderRoutes = {
   ReminderSetup: undefined;
   ReminderCheck: undefined;
+  ReminderSound: undefined;
+  TimeZoneChoice: {memberId: string};
 };

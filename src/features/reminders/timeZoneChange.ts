@@ -1,0 +1,117 @@
+import {maxBy} from 'es-toolkit';
+import type {Member} from '../../shared/api/types';
+import {selectDeviceTimeZone, selectNow} from '../../shared/store/deviceSlice';
+import type {AppThunk, RootState} from '../../shared/store/types';
+import {addDays, convertToLocalTime} from '../../shared/time';
+import {selectUserId} from '../account/accountSlice';
+import {isScheduledDose} from '../doses/dose';
+import {listDoses} from '../doses/listDoses';
+import {mutationsQueued} from '../entities/entitiesSlice';
+import type {MemberData} from '../entities/memberData';
+import {selectMemberData, selectMemberDataById} from '../entities/selectors';
+import {isOwnMember} from '../members/memberIdentity';
+import {listPendingReminders} from './listPendingReminders';
+import {listMemberReminders} from './reminder';
+import {deviceTimeZoneAdopted, timeZoneAcknowledged} from './remindersSlice';
+import {listNotifiedMembers} from './selectors';
+import {areTimeZonesEquivalent} from './timeZoneEquivalence';
+
+const LAST_DOSE_SEARCH_DAY_COUNT = 7;
+// Two zones differ by at most 26 hours.
+const MAX_SHIFT_DAY_COUNT = 2;
+
+export type TimeZoneOutcome = {
+  lastTakenAt: number | null;
+  nextReminderAt: number | null;
+  /** Reminders that are still to come, and whose time has already passed in this zone. */
+  passedReminderCount: number;
+};
+
+const isInDeviceTimeZone = (state: RootState, member: Member): boolean =>
+  areTimeZonesEquivalent(
+    member.timeZone,
+    selectDeviceTimeZone(state),
+    selectNow(state),
+  );
+
+/** Returns the first member for whom the phone's zone is new. */
+export const selectMemberWithTimeZoneQuestion = (
+  state: RootState,
+): Member | undefined =>
+  listNotifiedMembers(state).find(
+    ({member}) =>
+      !isInDeviceTimeZone(state, member) &&
+      !state.reminders.acknowledgedTimeZones[member.id]?.includes(
+        selectDeviceTimeZone(state),
+      ),
+  )?.member;
+
+/**
+ * Returns the members that came to differ from the phone's zone without the phone moving: a
+ * relative who lives elsewhere, or a member whose zone another phone has changed.
+ */
+export const listNewRemoteMembers = (
+  state: RootState,
+  previousState: RootState,
+): Member[] =>
+  Object.values(selectMemberDataById(state))
+    .map(data => data.member)
+    .filter(member => {
+      const previous = selectMemberData(previousState, member.id)?.member;
+      const isZoneNew = previous
+        ? previous.timeZone !== member.timeZone
+        : !isOwnMember(member, selectUserId(state));
+      return isZoneNew && !isInDeviceTimeZone(state, member);
+    });
+
+/** Returns what happens around `now` if the member's times follow `timeZone`. */
+export const getTimeZoneOutcome = (
+  data: MemberData,
+  timeZone: string,
+  now: number,
+): TimeZoneOutcome => {
+  const movedData = {...data, member: {...data.member, timeZone}};
+  const today = convertToLocalTime(now, data.member.timeZone).localDate;
+  const dateRange = {
+    startDate: addDays(today, -LAST_DOSE_SEARCH_DAY_COUNT),
+    endDate: addDays(today, MAX_SHIFT_DAY_COUNT),
+  };
+  const takenInstants = listDoses(data, dateRange, now)
+    .filter(isScheduledDose)
+    .flatMap(dose => dose.answer?.takenAt ?? []);
+  const countFutureReminders = (memberData: MemberData) =>
+    listMemberReminders(memberData, dateRange, now).filter(
+      ({scheduledAt}) => scheduledAt > now,
+    ).length;
+  const nextReminder = listPendingReminders([movedData], now, 1).reminders.find(
+    ({scheduledAt}) => scheduledAt > now,
+  );
+  return {
+    lastTakenAt: maxBy(takenInstants, instant => instant) ?? null,
+    nextReminderAt: nextReminder?.scheduledAt ?? null,
+    passedReminderCount: Math.max(
+      0,
+      countFutureReminders(data) - countFutureReminders(movedData),
+    ),
+  };
+};
+
+/** `timeZone` is the member's current zone, to keep it, or the phone's. */
+export const answerTimeZoneQuestion =
+  (memberId: string, timeZone: string): AppThunk =>
+  (_dispatch, _getState, {persistence}) =>
+    persistence.commit(state => {
+      const deviceTimeZone = selectDeviceTimeZone(state);
+      if (timeZone !== deviceTimeZone) {
+        return [timeZoneAcknowledged({memberId, timeZone: deviceTimeZone})];
+      }
+      return [
+        mutationsQueued({
+          memberId,
+          mutations: [
+            {operation: 'update', entityType: 'member', fields: {timeZone}},
+          ],
+        }),
+        deviceTimeZoneAdopted({memberId}),
+      ];
+    });
