@@ -4,6 +4,7 @@ import {
   convertToLocalTime,
   countDaysBetween,
   getTimeZoneCity,
+  splitLocalDate,
   type DateTimeFormatter,
   type LocalDate,
   type LocalTime,
@@ -52,4 +53,20 @@ export const formatTimePhrase = (
       return i18n.t('doses:time.onDateAt', {date, time});
     }
   }
+};
+
+/** "Tomorrow, 2 February" or "Wednesday, 3 February", with the year unless `today` shares it. */
+export const formatDayHeading = (
+  localDate: LocalDate,
+  today: LocalDate,
+  {formatDate, formatRelativeDate}: DateTimeFormatter,
+): string => {
+  const isSameYear = splitLocalDate(localDate).year === splitLocalDate(today).year;
+  return i18n.t('doses:time.dayHeading', {
+    day:
+      Math.abs(countDaysBetween(today, localDate)) <= 1
+        ? formatRelativeDate(localDate, today)
+        : formatDate(localDate, 'weekday'),
+    date: formatDate(localDate, isSameYear ? 'long' : 'withYear'),
+  });
 };

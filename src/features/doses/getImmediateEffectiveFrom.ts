@@ -20,8 +20,11 @@ export const getImmediateEffectiveFrom = (
     startDate: addDays(localTime.localDate, -1),
     endDate: localTime.localDate,
   };
-  const firstDueDose = listDoses(data, dateRange, now, [medicine]).find(dose =>
-    isDoseDue(dose, now),
-  );
-  return buildLocalDateTime(firstDueDose ?? localTime);
+  const localNow = buildLocalDateTime(localTime);
+  // In a repeated hour, a due dose can have a later local time than `localNow`.
+  const firstDueTime = listDoses(data, dateRange, now, [medicine])
+    .filter(dose => isDoseDue(dose, now))
+    .map(buildLocalDateTime)
+    .find(doseTime => doseTime < localNow);
+  return firstDueTime ?? localNow;
 };

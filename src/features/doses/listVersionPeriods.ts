@@ -26,10 +26,11 @@ const findCourseEnd = (
     return UNBOUNDED;
   }
   const periods = [...earlierPeriods, period];
-  const lastDate = getEarlier(
+  const lastDate = [
     endDate,
+    period.version.endDate ?? endDate,
     splitLocalDateTime(period.effectiveUntil).localDate,
-  );
+  ].reduce(getEarlier);
   const doseTimes: LocalDateTime[] = [];
   let {localDate} = splitLocalDateTime(courseStartedAt);
   while (localDate <= lastDate && doseTimes.length <= maxDoseCount) {

@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit';
 import type {DoseEvent} from '../../shared/api/types';
 import type {AppThunk} from '../../shared/store/types';
 import {DAY_MS} from '../../shared/time';
@@ -6,13 +7,15 @@ import type {Dose} from './dose';
 
 const UNDO_PERIOD_MS = DAY_MS;
 
-export const canUndoAnswer = (answer: DoseEvent, now: number): boolean =>
+const canUndoAnswer = (answer: DoseEvent, now: number): boolean =>
   now < answer.actedAt + UNDO_PERIOD_MS;
 
-export const listUndoableAnswers = (doses: Dose[], now: number): DoseEvent[] =>
-  doses.flatMap(({answer}) =>
-    answer && canUndoAnswer(answer, now) ? [answer] : [],
-  );
+/** Returns the answers that the latest tap gave to `doses`, unless its 24 hours are over. */
+export const listUndoableAnswers = (doses: Dose[], now: number): DoseEvent[] => {
+  const answers = compact(doses.map(dose => dose.answer));
+  const latestActedAt = Math.max(...answers.map(answer => answer.actedAt));
+  return answers.filter(answer => answer.actedAt === latestActedAt && canUndoAnswer(answer, now));
+};
 
 /** Deletes every stored answer to the same doses, since two phones can answer one dose. */
 export const undoAnswers = (memberId: string, answers: DoseEvent[]): AppThunk =>

@@ -1,12 +1,12 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type {ComponentProps, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {undoAnswers} from '../../features/doses/undoAnswers';
 import type {DoseEvent} from '../../shared/api/types';
 import {useAppDispatch} from '../../shared/store/hooks';
 import {Button, useSaveAction} from '../../shared/ui';
 
-type UndoButtonProps = Pick<ComponentProps<typeof Button>, 'variant'> & {
+type UndoButtonProps = {
   memberId: string;
   answers: DoseEvent[];
   /** The time or medicine that screen readers announce after "Undo". */
@@ -18,7 +18,6 @@ export const UndoButton = ({
   memberId,
   answers,
   subject,
-  variant = 'neutral',
 }: UndoButtonProps): ReactNode => {
   const {t} = useTranslation('doses');
   const dispatch = useAppDispatch();
@@ -26,7 +25,7 @@ export const UndoButton = ({
   return (
     answers.length > 0 && (
       <Button
-        variant={variant}
+        variant="neutral"
         size="compact"
         icon={Undo2}
         label={t('actions.undo')}

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {
+  formatDayHeading,
   formatTimePhrase,
   formatZoneNote,
 } from '../../features/doses/formatMemberTime';
@@ -19,6 +20,7 @@ type MemberTime = {
   getZoneNote: (localTime: LocalTime) => string | null;
   /** "tomorrow at 8:00 AM", followed by the zone note if there is one. */
   describeTime: (localTime: LocalTime) => string;
+  describeDate: (localDate: LocalDate) => string;
 };
 
 /** The clock in the member's zone, which can differ from the phone's. */
@@ -37,6 +39,7 @@ export const useMemberTime = ({timeZone}: Member): MemberTime => {
       [formatTimePhrase(localTime, today, formatter), getZoneNote(localTime)]
         .filter(Boolean)
         .join(' ');
-    return {now, localNow, today, getZoneNote, describeTime};
+    const describeDate = (localDate: LocalDate) => formatDayHeading(localDate, today, formatter);
+    return {now, localNow, today, getZoneNote, describeTime, describeDate};
   }, [now, timeZone, deviceTimeZone, formatter]);
 };

@@ -1,0 +1,18 @@
+import {i18n} from '../../shared/i18n';
+import {
+  formatDoseDirections,
+  formatMedicineName,
+} from '../medicines/formatDose';
+import {isScheduledDose, type Dose} from './dose';
+
+/** "Metformin 500 mg", with the strength that applied to this dose. */
+export const formatDoseName = ({medicine, strength}: Dose): string =>
+  formatMedicineName(medicine.name, strength);
+
+/** "1 tablet, after food". */
+export const formatDoseDetail = (dose: Dose): string => {
+  const directions = formatDoseDirections(dose.doseQty, dose.doseUnit, dose.medicine);
+  return isScheduledDose(dose)
+    ? directions
+    : i18n.t('doses:asNeeded.detail', {directions});
+};

@@ -1,0 +1,63 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Animated, {ZoomIn} from 'react-native-reanimated';
+import type {Dose} from '../../features/doses/dose';
+import {colors, radii, sizes, spacing, tones} from '../../shared/theme';
+import {Icon, Row, Text} from '../../shared/ui';
+
+type AnswerSummaryProps = {doses: Dose[]; detail?: string | null};
+
+/** Replaces the buttons of an answered slot. It is no control, so a second tap does nothing. */
+export const AnswerSummary = ({doses, detail}: AnswerSummaryProps): ReactNode => {
+  const {t} = useTranslation('doses');
+  const count = doses.length;
+  const takenCount = doses.filter(dose => dose.status === 'taken').length;
+  const skippedCount = count - takenCount;
+  const {foreground, background} = tones[takenCount > 0 ? 'success' : 'neutral'];
+  const title =
+    takenCount > 0 && skippedCount > 0
+      ? t('answer.counts', {takenCount, skippedCount})
+      : t(takenCount > 0 ? 'answer.allTaken' : 'answer.allSkipped', {count});
+
+  return (
+    <Row
+      accessible
+      aria-live="polite"
+      justify="center"
+      style={[styles.panel, {backgroundColor: colors[background]}]}
+    >
+      <Animated.View
+        entering={ZoomIn.duration(200)}
+        style={[styles.mark, {backgroundColor: colors[foreground]}]}
+      >
+        <Icon icon={takenCount > 0 ? Check : Minus} color="textOnGradient" size={32} strokeWidth={3} />
+      </Animated.View>
+      <View style={styles.text}>
+        <Text variant="heading" color={foreground}>
+          {title}
+        </Text>
+        {detail && detail !== title ? <Text color={foreground}>{detail}</Text> : null}
+      </View>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    minHeight: sizes.heroButton,
+    padding: spacing.gap,
+    borderRadius: radii.card,
+  },
+  mark: {
+    width: sizes.iconTile,
+    height: sizes.iconTile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  text: {flexShrink: 1},
+});

@@ -1,0 +1,49 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Check from 'lucide-react-native/icons/check';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isUnanswered, type Dose} from '../../features/doses/dose';
+import {getSlotStatus} from '../../features/doses/slotStatus';
+import type {Member} from '../../shared/api/types';
+import type {LocalTime} from '../../shared/time';
+import {Button} from '../../shared/ui';
+import {AnswerSummary} from './AnswerSummary';
+import {useMemberTime} from './useMemberTime';
+import {useSlotActions} from './useSlotActions';
+
+type DoseFooterProps = {
+  member: Member;
+  slotTime: LocalTime;
+  doses: Dose[];
+  onClose: () => void;
+};
+
+export const DoseFooter = ({member, slotTime, doses, onClose}: DoseFooterProps): ReactNode => {
+  const {t} = useTranslation(['doses', 'common']);
+  const {now} = useMemberTime(member);
+  const {takeLabel, skipLabel, takeDoses, skipDoses, snoozeDoses} = useSlotActions(member, slotTime, doses);
+
+  if (!doses.some(isUnanswered)) {
+    return (
+      <>
+        <AnswerSummary doses={doses} />
+        <Button variant="outline" label={t('common:actions.done')} onPress={onClose} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button variant="inverse" size="hero" icon={Check} label={takeLabel} onPress={takeDoses} />
+      {getSlotStatus(doses, now) === 'due' ? (
+        <Button
+          variant="outline"
+          icon={AlarmClock}
+          label={t('actions.snoozeWithDuration')}
+          onPress={() => snoozeDoses(onClose)}
+        />
+      ) : (
+        <Button variant="outline" label={skipLabel} onPress={skipDoses} />
+      )}
+    </>
+  );
+};
