@@ -5,7 +5,11 @@ import {RootStack} from './RootStack';
 
 export const doseScreens = (
   <RootStack.Group>
-    <RootStack.Screen name="Dose" component={DoseScreen} options={{animation: 'fade_from_bottom'}} />
+    <RootStack.Screen
+      name="Dose"
+      component={DoseScreen}
+      options={{animation: 'fade_from_bottom'}}
+    />
     <RootStack.Screen name="LateDose" component={LateDoseScreen} />
     <RootStack.Screen name="AsNeededDose" component={AsNeededDoseScreen} />
   </RootStack.Group>

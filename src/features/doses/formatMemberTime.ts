@@ -61,7 +61,8 @@ export const formatDayHeading = (
   today: LocalDate,
   {formatDate, formatRelativeDate}: DateTimeFormatter,
 ): string => {
-  const isSameYear = splitLocalDate(localDate).year === splitLocalDate(today).year;
+  const isSameYear =
+    splitLocalDate(localDate).year === splitLocalDate(today).year;
   return i18n.t('doses:time.dayHeading', {
     day:
       Math.abs(countDaysBetween(today, localDate)) <= 1

@@ -1,13 +1,13 @@
 import {addDays, convertToLocalTime, DAY_MS, HOUR_MS} from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
 import {isUnanswered, MISSED_AFTER_MS} from './dose';
-import {listScheduledSlots, type Slot} from './slots';
+import {listScheduledSlots, listUpcomingSlots, type Slot} from './slots';
 
 export type HomeAgenda = {
   /** One card each, in display order. */
   cardSlots: Slot[];
   todaySlots: Slot[];
-  /** The first unanswered slot after `now`, up to the end of tomorrow. */
+  /** The first unanswered slot after `now`, within 7 days. */
   nextSlot: Slot | undefined;
 };
 
@@ -64,8 +64,8 @@ export const getHomeAgenda = (
       ...(dueSlots.length === 0 ? laterSlots.slice(0, 1) : []),
     ],
     todaySlots: slots.filter(slot => slot.localDate === today),
-    nextSlot: slots.find(
-      slot => slot.scheduledAt > now && hasUnansweredDose(slot),
-    ),
+    nextSlot:
+      slots.find(slot => slot.scheduledAt > now && hasUnansweredDose(slot)) ??
+      listUpcomingSlots(data, now).find(hasUnansweredDose),
   };
 };

@@ -31,12 +31,17 @@ export const listHistorySlots = (
   ).reverse();
 
 /** No dose of the period falls outside the result. */
-const getPeriodBounds = ({version, effectiveUntil}: VersionPeriod): DateRange => {
+const getPeriodBounds = ({
+  version,
+  effectiveUntil,
+}: VersionPeriod): DateRange => {
   const lastDate = splitLocalDateTime(effectiveUntil).localDate;
   return {
     startDate: splitLocalDateTime(version.effectiveFrom).localDate,
     endDate:
-      version.endDate && version.endDate < lastDate ? version.endDate : lastDate,
+      version.endDate && version.endDate < lastDate
+        ? version.endDate
+        : lastDate,
   };
 };
 
@@ -84,5 +89,8 @@ export const listHistoryMonths = (
 };
 
 /** Returns the latest of `months` with a dose before `dateRange`. */
-export const findEarlierMonth = (months: DateRange[], dateRange: DateRange): DateRange | undefined =>
+export const findEarlierMonth = (
+  months: DateRange[],
+  dateRange: DateRange,
+): DateRange | undefined =>
   months.find(month => month.startDate < dateRange.startDate);

@@ -1,4 +1,12 @@
-import {addDays, buildLocalDateTime, convertToInstant, convertToLocalTime, HOUR_MS, type DateRange, type LocalTime} from '../../shared/time';
+import {
+  addDays,
+  buildLocalDateTime,
+  convertToInstant,
+  convertToLocalTime,
+  HOUR_MS,
+  type DateRange,
+  type LocalTime,
+} from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
 import {isScheduledDose, type Dose} from './dose';
 import {listDoses} from './listDoses';
@@ -39,7 +47,11 @@ export const buildSlotId = (
 ): SlotId => ({memberId, localDate, timeOfDay});
 
 /** Two local times are one instant when daylight saving skips the earlier one. */
-const isSameInstant = (first: LocalTime, second: LocalTime, timeZone: string): boolean =>
+const isSameInstant = (
+  first: LocalTime,
+  second: LocalTime,
+  timeZone: string,
+): boolean =>
   convertToInstant(first.localDate, first.timeOfDay, timeZone) ===
   convertToInstant(second.localDate, second.timeOfDay, timeZone);
 
@@ -49,9 +61,11 @@ export const listSlotDoses = (
   slotTime: LocalTime,
   now: number,
 ): Dose[] =>
-  listDoses(data, {startDate: slotTime.localDate, endDate: slotTime.localDate}, now).filter(
-    dose => isSameInstant(dose, slotTime, data.member.timeZone),
-  );
+  listDoses(
+    data,
+    {startDate: slotTime.localDate, endDate: slotTime.localDate},
+    now,
+  ).filter(dose => isSameInstant(dose, slotTime, data.member.timeZone));
 
 /** Returns one slot per instant, without as-needed doses. */
 export const listScheduledSlots = (

@@ -11,10 +11,15 @@ const canUndoAnswer = (answer: DoseEvent, now: number): boolean =>
   now < answer.actedAt + UNDO_PERIOD_MS;
 
 /** Returns the answers that the latest tap gave to `doses`, unless its 24 hours are over. */
-export const listUndoableAnswers = (doses: Dose[], now: number): DoseEvent[] => {
+export const listUndoableAnswers = (
+  doses: Dose[],
+  now: number,
+): DoseEvent[] => {
   const answers = compact(doses.map(dose => dose.answer));
   const latestActedAt = Math.max(...answers.map(answer => answer.actedAt));
-  return answers.filter(answer => answer.actedAt === latestActedAt && canUndoAnswer(answer, now));
+  return answers.filter(
+    answer => answer.actedAt === latestActedAt && canUndoAnswer(answer, now),
+  );
 };
 
 /** Deletes every stored answer to the same doses, since two phones can answer one dose. */

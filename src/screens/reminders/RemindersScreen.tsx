@@ -16,19 +16,30 @@ import {NotificationsBanner} from '../../widgets/reminders/NotificationsBanner';
 
 const TABS = ['today', 'upcoming', 'history'] as const;
 
-export const RemindersScreen = ({route, navigation}: BottomTabScreenProps<TabRoutes, 'Reminders'>): ReactNode => {
+export const RemindersScreen = ({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Reminders'>): ReactNode => {
   const {t} = useTranslation(['doses', 'common']);
   const data = useAppSelector(selectSelectedMemberData);
   if (!data) {
     return null;
   }
 
-  const title = <MemberScreenTitle title={t('common:tabs.Reminders')} member={data.member} />;
+  const title = (
+    <MemberScreenTitle
+      title={t('common:tabs.Reminders')}
+      member={data.member}
+    />
+  );
   if (Object.keys(data.medicines).length === 0) {
     return (
       <Screen>
         {title}
-        <FirstMedicineCard member={data.member} title={t('list.noMedicinesTitle')} />
+        <FirstMedicineCard
+          member={data.member}
+          title={t('list.noMedicinesTitle')}
+        />
       </Screen>
     );
   }
@@ -43,7 +54,10 @@ export const RemindersScreen = ({route, navigation}: BottomTabScreenProps<TabRou
         <View style={styles.header}>
           {title}
           <SegmentedControl
-            options={TABS.map(tab => ({value: tab, label: t(`list.tabs.${tab}`)}))}
+            options={TABS.map(tab => ({
+              value: tab,
+              label: t(`list.tabs.${tab}`),
+            }))}
             value={selectedTab}
             onChange={selectTab}
           />
@@ -51,14 +65,25 @@ export const RemindersScreen = ({route, navigation}: BottomTabScreenProps<TabRou
       }
     >
       <View key={data.member.id} style={layoutStyles.fill}>
-        {selectedTab === 'today' && <TodayList {...listProps} onShowUpcoming={() => selectTab('upcoming')} />}
+        {selectedTab === 'today' && (
+          <TodayList
+            {...listProps}
+            onShowUpcoming={() => selectTab('upcoming')}
+          />
+        )}
         {selectedTab === 'upcoming' && <UpcomingList {...listProps} />}
-        {selectedTab === 'history' && <HistoryList {...listProps} onShowToday={() => selectTab('today')} />}
+        {selectedTab === 'history' && (
+          <HistoryList {...listProps} onShowToday={() => selectTab('today')} />
+        )}
       </View>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.small},
+  header: {
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.small,
+  },
 });

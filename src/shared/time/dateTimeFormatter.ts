@@ -23,6 +23,8 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 export type DateTimeFormatter = {
   /** "8:00 AM" with a no-break space, or "08:00". */
   formatTime: (timeOfDay: TimeOfDay) => string;
+  /** As `formatTime`, but "8 AM" for a whole hour on a 12-hour clock. */
+  formatShortTime: (timeOfDay: TimeOfDay) => string;
   formatDate: (localDate: LocalDate, style: DateStyle) => string;
   /** "Yesterday", "Today", "Tomorrow" or the date, with its year unless `today` shares it. */
   formatRelativeDate: (localDate: LocalDate, today: LocalDate) => string;
@@ -40,6 +42,9 @@ export const createDateTimeFormatter = ({
     const meridiem = i18n.t(hour < 12 ? 'time.am' : 'time.pm');
     return `${hour % 12 || 12}${timeOfDay.slice(2)}\u00A0${meridiem}`;
   };
+
+  const formatShortTime = (timeOfDay: TimeOfDay): string =>
+    uses24HourClock ? timeOfDay : formatTime(timeOfDay).replace(':00', '');
 
   const formatDate = (localDate: LocalDate, style: DateStyle): string => {
     const {year, month, day} = splitLocalDate(localDate);
@@ -70,5 +75,5 @@ export const createDateTimeFormatter = ({
     }
   };
 
-  return {formatTime, formatDate, formatRelativeDate};
+  return {formatTime, formatShortTime, formatDate, formatRelativeDate};
 };

@@ -1,15 +1,21 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatAdherence, type Adherence} from '../../features/doses/calculateAdherence';
+import {
+  formatAdherence,
+  type Adherence,
+} from '../../features/doses/calculateAdherence';
+import {describeStatusCounts} from '../../features/doses/describeDose';
 import {spacing} from '../../shared/theme';
 import {ProgressBar, Row, Text} from '../../shared/ui';
 
 type AdherenceSummaryProps = {adherence: Adherence};
 
-export const AdherenceSummary = ({adherence}: AdherenceSummaryProps): ReactNode => {
+export const AdherenceSummary = ({
+  adherence,
+}: AdherenceSummaryProps): ReactNode => {
   const {t} = useTranslation('doses');
-  const {percent, ...counts} = adherence;
+  const {percent} = adherence;
   return (
     <View accessible style={styles.summary}>
       <Row wraps style={styles.figure}>
@@ -17,7 +23,9 @@ export const AdherenceSummary = ({adherence}: AdherenceSummaryProps): ReactNode 
         <Text>{t('history.adherence')}</Text>
       </Row>
       <ProgressBar fraction={(percent ?? 0) / 100} />
-      <Text color="textSecondary">{t('history.counts', counts)}</Text>
+      {percent !== null && (
+        <Text color="textSecondary">{describeStatusCounts(adherence)}</Text>
+      )}
     </View>
   );
 };

@@ -5,7 +5,10 @@ import {layoutStyles} from '../../shared/ui';
 type AnswerAreaProps = PropsWithChildren<{isAnswered: boolean}>;
 
 /** Keeps its height once answered, so that no other control moves under the user's finger. */
-export const AnswerArea = ({isAnswered, children}: AnswerAreaProps): ReactNode => {
+export const AnswerArea = ({
+  isAnswered,
+  children,
+}: AnswerAreaProps): ReactNode => {
   const [unansweredHeight, setUnansweredHeight] = useState(0);
   return (
     <View

@@ -4,6 +4,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {ZoomIn} from 'react-native-reanimated';
+import {calculateAdherence} from '../../features/doses/calculateAdherence';
+import {describeStatusCounts} from '../../features/doses/describeDose';
 import type {Dose} from '../../features/doses/dose';
 import {colors, radii, sizes, spacing, tones} from '../../shared/theme';
 import {Icon, Row, Text} from '../../shared/ui';
@@ -11,15 +13,18 @@ import {Icon, Row, Text} from '../../shared/ui';
 type AnswerSummaryProps = {doses: Dose[]; detail?: string | null};
 
 /** Replaces the buttons of an answered slot. It is no control, so a second tap does nothing. */
-export const AnswerSummary = ({doses, detail}: AnswerSummaryProps): ReactNode => {
+export const AnswerSummary = ({
+  doses,
+  detail,
+}: AnswerSummaryProps): ReactNode => {
   const {t} = useTranslation('doses');
   const count = doses.length;
   const takenCount = doses.filter(dose => dose.status === 'taken').length;
-  const skippedCount = count - takenCount;
-  const {foreground, background} = tones[takenCount > 0 ? 'success' : 'neutral'];
+  const {foreground, background} =
+    tones[takenCount > 0 ? 'success' : 'neutral'];
   const title =
-    takenCount > 0 && skippedCount > 0
-      ? t('answer.counts', {takenCount, skippedCount})
+    takenCount > 0 && takenCount < count
+      ? describeStatusCounts(calculateAdherence(doses))
       : t(takenCount > 0 ? 'answer.allTaken' : 'answer.allSkipped', {count});
 
   return (
@@ -33,13 +38,20 @@ export const AnswerSummary = ({doses, detail}: AnswerSummaryProps): ReactNode =>
         entering={ZoomIn.duration(200)}
         style={[styles.mark, {backgroundColor: colors[foreground]}]}
       >
-        <Icon icon={takenCount > 0 ? Check : Minus} color="textOnGradient" size={32} strokeWidth={3} />
+        <Icon
+          icon={takenCount > 0 ? Check : Minus}
+          color="textOnGradient"
+          size={32}
+          strokeWidth={3}
+        />
       </Animated.View>
       <View style={styles.text}>
         <Text variant="heading" color={foreground}>
           {title}
         </Text>
-        {detail && detail !== title ? <Text color={foreground}>{detail}</Text> : null}
+        {detail && detail !== title ? (
+          <Text color={foreground}>{detail}</Text>
+        ) : null}
       </View>
     </Row>
   );

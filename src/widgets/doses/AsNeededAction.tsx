@@ -3,9 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  findAsNeededVersion,
-} from '../../features/doses/asNeededDoses';
+import {findAsNeededVersion} from '../../features/doses/asNeededDoses';
 import type {MemberData} from '../../features/entities/memberData';
 import type {Medicine} from '../../shared/api/types';
 import {Button, layoutStyles} from '../../shared/ui';
@@ -29,7 +27,7 @@ export const AsNeededAction = ({
   }
   return (
     <View style={layoutStyles.stack}>
-<LastTakenText data={data} medicineId={medicine.id} />
+      <LastTakenText data={data} medicineId={medicine.id} />
       <Button
         variant="secondary"
         size="compact"

@@ -2,11 +2,21 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import type {ReactNode} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {recordAsNeededDose, type AsNeededMedicine} from '../../features/doses/asNeededDoses';
-import {createAsNeededDoseSchema, getCustomTakenAt, type AsNeededDoseValues} from '../../features/doses/takenTime';
+import {
+  recordAsNeededDose,
+  type AsNeededMedicine,
+} from '../../features/doses/asNeededDoses';
+import {
+  createAsNeededDoseSchema,
+  getCustomTakenAt,
+  type AsNeededDoseValues,
+} from '../../features/doses/takenTime';
 import type {MemberData} from '../../features/entities/memberData';
 import {formatDoseUnit} from '../../features/medicines/formatDose';
-import {formatQuantityInput, parseQuantity} from '../../features/medicines/quantity';
+import {
+  formatQuantityInput,
+  parseQuantity,
+} from '../../features/medicines/quantity';
 import {useAppDispatch} from '../../shared/store/hooks';
 import {addDays} from '../../shared/time';
 import {Card, SectionTitle} from '../../shared/ui';
@@ -22,7 +32,11 @@ type AsNeededDoseFormProps = AsNeededMedicine & {data: MemberData};
 
 const MAX_DAYS_AGO = 90;
 
-export const AsNeededDoseForm = ({data, medicine, version}: AsNeededDoseFormProps): ReactNode => {
+export const AsNeededDoseForm = ({
+  data,
+  medicine,
+  version,
+}: AsNeededDoseFormProps): ReactNode => {
   const {t} = useTranslation('doses');
   const dispatch = useAppDispatch();
   const {member} = data;
@@ -75,7 +89,11 @@ export const AsNeededDoseForm = ({data, medicine, version}: AsNeededDoseFormProp
         />
       </Card>
       <SectionTitle title={t('takenTime.title', {count: 1})} />
-      <TakenTimeField member={member} value={takenTime.field.value} onChange={takenTime.field.onChange} />
+      <TakenTimeField
+        member={member}
+        value={takenTime.field.value}
+        onChange={takenTime.field.onChange}
+      />
     </TakenDoseForm>
   );
 };

@@ -6,8 +6,9 @@ import type {Dose} from '../../features/doses/dose';
 import {listUndoableAnswers} from '../../features/doses/undoAnswers';
 import type {MemberData} from '../../features/entities/memberData';
 import {colors, radii, sizes, spacing, tones} from '../../shared/theme';
-import {Button, Card, layoutStyles, Row} from '../../shared/ui';
+import {Button, Card, Row} from '../../shared/ui';
 import {AnswerArea} from './AnswerArea';
+import {buttonStyles} from './buttonStyles';
 import {DoseLabel} from './DoseLabel';
 import {statusAppearances} from './statusAppearances';
 import {StatusLine} from './StatusLine';
@@ -24,7 +25,11 @@ export const DoseCard = ({data, dose}: DoseCardProps): ReactNode => {
   const {member} = data;
   const {now} = useMemberTime(member);
   const describeAnswer = useAnswerText(member);
-  const {takeLabel, skipLabel, takeDoses, skipDoses} = useSlotActions(member, dose, [dose]);
+  const {takeLabel, skipLabel, takeDoses, skipDoses} = useSlotActions(
+    member,
+    dose,
+    [dose],
+  );
   const name = formatDoseName(dose);
   const appearance = statusAppearances[dose.status];
   const backgroundColor = colors[tones[appearance.tone].background];
@@ -46,7 +51,7 @@ export const DoseCard = ({data, dose}: DoseCardProps): ReactNode => {
               label={takeLabel}
               accessibilityLabel={`${takeLabel}: ${name}`}
               onPress={takeDoses}
-              style={layoutStyles.grow}
+              style={buttonStyles.halfWidth}
             />
             <Button
               variant="neutral"
@@ -54,13 +59,17 @@ export const DoseCard = ({data, dose}: DoseCardProps): ReactNode => {
               label={skipLabel}
               accessibilityLabel={`${skipLabel}: ${name}`}
               onPress={skipDoses}
-              style={layoutStyles.grow}
+              style={buttonStyles.halfWidth}
             />
           </Row>
         )}
       </AnswerArea>
       {dose.answer ? (
-        <UndoButton memberId={member.id} answers={listUndoableAnswers([dose], now)} subject={name} />
+        <UndoButton
+          memberId={member.id}
+          answers={listUndoableAnswers([dose], now)}
+          subject={name}
+        />
       ) : (
         <StockEmptyWarning data={data} medicines={[dose.medicine]} />
       )}

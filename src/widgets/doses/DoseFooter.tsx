@@ -18,22 +18,38 @@ type DoseFooterProps = {
   onClose: () => void;
 };
 
-export const DoseFooter = ({member, slotTime, doses, onClose}: DoseFooterProps): ReactNode => {
+export const DoseFooter = ({
+  member,
+  slotTime,
+  doses,
+  onClose,
+}: DoseFooterProps): ReactNode => {
   const {t} = useTranslation(['doses', 'common']);
   const {now} = useMemberTime(member);
-  const {takeLabel, skipLabel, takeDoses, skipDoses, snoozeDoses} = useSlotActions(member, slotTime, doses);
+  const {takeLabel, skipLabel, takeDoses, skipDoses, snoozeDoses} =
+    useSlotActions(member, slotTime, doses);
 
   if (!doses.some(isUnanswered)) {
     return (
       <>
         <AnswerSummary doses={doses} />
-        <Button variant="outline" label={t('common:actions.done')} onPress={onClose} />
+        <Button
+          variant="outline"
+          label={t('common:actions.done')}
+          onPress={onClose}
+        />
       </>
     );
   }
   return (
     <>
-      <Button variant="inverse" size="hero" icon={Check} label={takeLabel} onPress={takeDoses} />
+      <Button
+        variant="inverse"
+        size="hero"
+        icon={Check}
+        label={takeLabel}
+        onPress={takeDoses}
+      />
       {getSlotStatus(doses, now) === 'due' ? (
         <Button
           variant="outline"

@@ -17,7 +17,11 @@ import {useMemberTime} from './useMemberTime';
 type DoseHeadingProps = {member: Member; slotTime: LocalTime; doses: Dose[]};
 
 /** The time and the person of the Dose screen, drawn on the gradient. */
-export const DoseHeading = ({member, slotTime, doses}: DoseHeadingProps): ReactNode => {
+export const DoseHeading = ({
+  member,
+  slotTime,
+  doses,
+}: DoseHeadingProps): ReactNode => {
   const {t} = useTranslation('doses');
   const {formatTime} = useDateTimeFormatter();
   const {isOwn} = useMemberLabels(member);
@@ -41,7 +45,12 @@ export const DoseHeading = ({member, slotTime, doses}: DoseHeadingProps): ReactN
           {zoneNote}
         </Text>
       ) : null}
-      <Text variant="lead" color="textOnGradient" align="center" style={styles.subtitle}>
+      <Text
+        variant="lead"
+        color="textOnGradient"
+        align="center"
+        style={styles.subtitle}
+      >
         {t(isOwn ? 'dose.ownTitle' : 'dose.memberTitle', {
           count: doses.length,
           name: member.name,
@@ -49,7 +58,9 @@ export const DoseHeading = ({member, slotTime, doses}: DoseHeadingProps): ReactN
         })}
       </Text>
       {status === 'missed' && <DoseStatusBadge status={status} />}
-      {status === 'due' && <SnoozeBadge slotId={buildSlotId(member.id, slotTime)} />}
+      {status === 'due' && (
+        <SnoozeBadge slotId={buildSlotId(member.id, slotTime)} />
+      )}
     </View>
   );
 };

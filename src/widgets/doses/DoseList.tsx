@@ -22,7 +22,10 @@ export const DoseList = ({doses, statusTexts}: DoseListProps): ReactNode => (
           <DoseLabel dose={dose} />
           {statusText ? (
             <View style={styles.status}>
-              <StatusLine label={statusText} {...statusAppearances[dose.status]} />
+              <StatusLine
+                label={statusText}
+                {...statusAppearances[dose.status]}
+              />
             </View>
           ) : null}
         </View>

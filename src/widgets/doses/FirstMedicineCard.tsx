@@ -8,15 +8,25 @@ import {Button, EmptyState} from '../../shared/ui';
 
 type FirstMedicineCardProps = {member: Member; title: string};
 
-export const FirstMedicineCard = ({member, title}: FirstMedicineCardProps): ReactNode => {
+export const FirstMedicineCard = ({
+  member,
+  title,
+}: FirstMedicineCardProps): ReactNode => {
   const {t} = useTranslation('doses');
   const navigation = useNavigation();
   return (
-    <EmptyState icon={BellRing} color="violet" title={title} message={t('list.noMedicinesMessage')}>
+    <EmptyState
+      icon={BellRing}
+      color="violet"
+      title={title}
+      message={t('list.noMedicinesMessage')}
+    >
       <Button
         icon={Plus}
         label={t('actions.addMedicine')}
-        onPress={() => navigation.navigate('MedicineForm', {memberId: member.id})}
+        onPress={() =>
+          navigation.navigate('MedicineForm', {memberId: member.id})
+        }
       />
     </EmptyState>
   );

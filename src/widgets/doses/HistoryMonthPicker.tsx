@@ -4,7 +4,13 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDateTimeFormatter} from '../../shared/store/hooks';
 import {splitLocalDate, type DateRange} from '../../shared/time';
-import {Button, DividedList, PresetChips, RadioRow, Sheet} from '../../shared/ui';
+import {
+  Button,
+  DividedList,
+  PresetChips,
+  RadioRow,
+  Sheet,
+} from '../../shared/ui';
 
 type HistoryMonthPickerProps = {
   /** Newest first. */
@@ -14,9 +20,14 @@ type HistoryMonthPickerProps = {
   onChange: (month: DateRange | null) => void;
 };
 
-const getYear = (month: DateRange): number => splitLocalDate(month.startDate).year;
+const getYear = (month: DateRange): number =>
+  splitLocalDate(month.startDate).year;
 
-export const HistoryMonthPicker = ({months, value, onChange}: HistoryMonthPickerProps): ReactNode => {
+export const HistoryMonthPicker = ({
+  months,
+  value,
+  onChange,
+}: HistoryMonthPickerProps): ReactNode => {
   const {t} = useTranslation('doses');
   const {formatDate} = useDateTimeFormatter();
   const years = uniq(months.map(getYear));
@@ -41,23 +52,32 @@ export const HistoryMonthPicker = ({months, value, onChange}: HistoryMonthPicker
         accessibilityLabel={`${formatMonth(value)}. ${t('history.choosePeriod')}`}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={t('history.choosePeriod')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet
+        title={t('history.choosePeriod')}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
         {years.length > 1 && (
           <PresetChips
-            presets={years.map(option => ({label: String(option), value: option}))}
+            presets={years.map(option => ({
+              label: String(option),
+              value: option,
+            }))}
             value={year}
             onChange={setYear}
           />
         )}
         <DividedList>
-          {[null, ...months.filter(month => getYear(month) === year)].map(month => (
-            <RadioRow
-              key={formatMonth(month)}
-              title={formatMonth(month)}
-              isSelected={formatMonth(month) === formatMonth(value)}
-              onPress={() => selectMonth(month)}
-            />
-          ))}
+          {[null, ...months.filter(month => getYear(month) === year)].map(
+            month => (
+              <RadioRow
+                key={formatMonth(month)}
+                title={formatMonth(month)}
+                isSelected={formatMonth(month) === formatMonth(value)}
+                onPress={() => selectMonth(month)}
+              />
+            ),
+          )}
         </DividedList>
       </Sheet>
     </>

@@ -11,15 +11,29 @@ import {useMemberTime} from './useMemberTime';
 
 type LastTakenTextProps = {data: MemberData; medicineId: string};
 
-export const LastTakenText = ({data, medicineId}: LastTakenTextProps): ReactNode => {
+export const LastTakenText = ({
+  data,
+  medicineId,
+}: LastTakenTextProps): ReactNode => {
   const {t} = useTranslation('doses');
   const {describeTime} = useMemberTime(data.member);
-  const answer = useMemo(() => findLastTakenAnswer(data, medicineId), [data, medicineId]);
+  const answer = useMemo(
+    () => findLastTakenAnswer(data, medicineId),
+    [data, medicineId],
+  );
 
   if (!answer?.takenAt) {
     return <Text color="textSecondary">{t('asNeeded.neverTaken')}</Text>;
   }
-  const when = describeTime(convertToLocalTime(answer.takenAt, data.member.timeZone));
+  const when = describeTime(
+    convertToLocalTime(answer.takenAt, data.member.timeZone),
+  );
   const amount = formatDose(answer.doseQty, answer.doseUnit);
-  return <StatusLine tone="neutral" icon={Clock} label={t('asNeeded.lastTaken', {when, amount})} />;
+  return (
+    <StatusLine
+      tone="neutral"
+      icon={Clock}
+      label={t('asNeeded.lastTaken', {when, amount})}
+    />
+  );
 };

@@ -5,7 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {answerDoses} from '../../features/doses/answerDoses';
 import type {Dose} from '../../features/doses/dose';
 import {buildSlotId} from '../../features/doses/slots';
-import {createLateDoseSchema, getCustomTakenAt, type LateDoseValues} from '../../features/doses/takenTime';
+import {
+  createLateDoseSchema,
+  getCustomTakenAt,
+  type LateDoseValues,
+} from '../../features/doses/takenTime';
 import type {Member} from '../../shared/api/types';
 import {useAppDispatch} from '../../shared/store/hooks';
 import {addDays, convertToInstant, type LocalTime} from '../../shared/time';
@@ -19,7 +23,11 @@ type LateDoseFormProps = {member: Member; slotTime: LocalTime; doses: Dose[]};
 
 const MAX_DAYS_EARLY = 7;
 
-export const LateDoseForm = ({member, slotTime, doses}: LateDoseFormProps): ReactNode => {
+export const LateDoseForm = ({
+  member,
+  slotTime,
+  doses,
+}: LateDoseFormProps): ReactNode => {
   const {t} = useTranslation('doses');
   const dispatch = useAppDispatch();
   const {now} = useMemberTime(member);
@@ -30,7 +38,10 @@ export const LateDoseForm = ({member, slotTime, doses}: LateDoseFormProps): Reac
     defaultValues: {takenTime: {choice: 'scheduled', localDate, timeOfDay}},
     resolver: yupResolver(createLateDoseSchema({minDate, now, timeZone})),
   });
-  const {field, fieldState} = useController({control: form.control, name: 'takenTime'});
+  const {field, fieldState} = useController({
+    control: form.control,
+    name: 'takenTime',
+  });
 
   const saveDoses = ({takenTime}: LateDoseValues) =>
     dispatch(
@@ -52,7 +63,12 @@ export const LateDoseForm = ({member, slotTime, doses}: LateDoseFormProps): Reac
       timeError={fieldState.error?.message}
       onSave={saveDoses}
     >
-      <TakenTimeField member={member} scheduledTime={slotTime} value={field.value} onChange={field.onChange} />
+      <TakenTimeField
+        member={member}
+        scheduledTime={slotTime}
+        value={field.value}
+        onChange={field.onChange}
+      />
       <Card>
         {doses.map(dose => (
           <DoseLabel key={dose.key} dose={dose} />

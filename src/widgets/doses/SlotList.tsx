@@ -18,7 +18,13 @@ type SlotListProps = {
 };
 
 /** Slots under day headings. */
-export const SlotList = ({member, slots, header, emptyState, footer}: SlotListProps): ReactNode => {
+export const SlotList = ({
+  member,
+  slots,
+  header,
+  emptyState,
+  footer,
+}: SlotListProps): ReactNode => {
   const {describeDate} = useMemberTime(member);
   return (
     <FlashList

@@ -3,7 +3,10 @@ import {compact} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatDoseDetail, formatDoseName} from '../../features/doses/describeDose';
+import {
+  formatDoseDetail,
+  formatDoseName,
+} from '../../features/doses/describeDose';
 import {buildSlotId, type Slot} from '../../features/doses/slots';
 import {getSlotStatus} from '../../features/doses/slotStatus';
 import type {Member} from '../../shared/api/types';
@@ -33,13 +36,19 @@ export const SlotRow = ({member, slot}: SlotRowProps): ReactNode => {
   const {foreground, background} = tones[tone];
   const zoneNote = getZoneNote(slot);
   const summary =
-    status === 'pending' ? t('medicineCount', {count: doses.length}) : t(`status.${status}`);
+    status === 'pending'
+      ? t('medicineCount', {count: doses.length})
+      : t(`status.${status}`);
   const footnote = sharedText === summary ? null : sharedText;
   const label = compact([
     compact([formatTime(timeOfDay), zoneNote]).join(' '),
     summary,
     ...doses.map((dose, index) =>
-      compact([formatDoseName(dose), formatDoseDetail(dose), statusTexts[index]]).join(', '),
+      compact([
+        formatDoseName(dose),
+        formatDoseDetail(dose),
+        statusTexts[index],
+      ]).join(', '),
     ),
     footnote,
   ]).join('. ');
@@ -48,7 +57,9 @@ export const SlotRow = ({member, slot}: SlotRowProps): ReactNode => {
     <View style={styles.row}>
       <Touchable
         label={label}
-        onPress={() => navigation.navigate('Dose', buildSlotId(member.id, slot))}
+        onPress={() =>
+          navigation.navigate('Dose', buildSlotId(member.id, slot))
+        }
         style={{backgroundColor: colors[background]}}
       >
         <View style={styles.header}>
@@ -62,7 +73,9 @@ export const SlotRow = ({member, slot}: SlotRowProps): ReactNode => {
             ) : (
               <Row style={styles.iconLabel}>
                 <Icon icon={icon} color={foreground} size={22} />
-                <Text variant="bodyStrong" color={foreground}>{summary}</Text>
+                <Text variant="bodyStrong" color={foreground}>
+                  {summary}
+                </Text>
               </Row>
             )}
           </Row>
@@ -70,7 +83,11 @@ export const SlotRow = ({member, slot}: SlotRowProps): ReactNode => {
         </View>
         <View style={styles.body}>
           <DoseList doses={doses} statusTexts={statusTexts} />
-          {footnote ? <Text variant="bodyStrong" color={foreground}>{footnote}</Text> : null}
+          {footnote ? (
+            <Text variant="bodyStrong" color={foreground}>
+              {footnote}
+            </Text>
+          ) : null}
         </View>
       </Touchable>
       <SlotRowActions member={member} slot={slot} />
@@ -79,7 +96,11 @@ export const SlotRow = ({member, slot}: SlotRowProps): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  row: {borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden'},
+  row: {
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
   header: {paddingHorizontal: spacing.card, paddingVertical: spacing.gap},
   iconLabel: {gap: spacing.small},
   body: {

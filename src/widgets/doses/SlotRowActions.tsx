@@ -13,7 +13,10 @@ import {useSlotActions} from './useSlotActions';
 type SlotRowActionsProps = {member: Member; slot: Slot};
 
 /** Renders nothing unless the slot has a missed dose or an answer that can be undone. */
-export const SlotRowActions = ({member, slot}: SlotRowActionsProps): ReactNode => {
+export const SlotRowActions = ({
+  member,
+  slot,
+}: SlotRowActionsProps): ReactNode => {
   const {now, describeTime} = useMemberTime(member);
   const {takeLabel, takeDoses} = useSlotActions(member, slot, slot.doses);
   const answers = listUndoableAnswers(slot.doses, now);
@@ -32,7 +35,11 @@ export const SlotRowActions = ({member, slot}: SlotRowActionsProps): ReactNode =
             style={layoutStyles.grow}
           />
         )}
-        <UndoButton memberId={member.id} answers={answers} subject={describeTime(slot)} />
+        <UndoButton
+          memberId={member.id}
+          answers={answers}
+          subject={describeTime(slot)}
+        />
       </Row>
     )
   );

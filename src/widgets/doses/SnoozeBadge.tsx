@@ -15,10 +15,14 @@ export const SnoozeBadge = ({slotId}: SnoozeBadgeProps): ReactNode => {
   const {t} = useTranslation('doses');
   const {formatTime} = useDateTimeFormatter();
   const timeZone = useAppSelector(selectDeviceTimeZone);
-  const snoozedUntil = useAppSelector(state => selectSnoozedUntil(state, slotId));
+  const snoozedUntil = useAppSelector(state =>
+    selectSnoozedUntil(state, slotId),
+  );
   if (snoozedUntil === null) {
     return null;
   }
   const time = formatTime(convertToLocalTime(snoozedUntil, timeZone).timeOfDay);
-  return <Badge tone="accent" icon={AlarmClock} label={t('snoozedUntil', {time})} />;
+  return (
+    <Badge tone="accent" icon={AlarmClock} label={t('snoozedUntil', {time})} />
+  );
 };

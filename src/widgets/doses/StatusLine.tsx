@@ -1,7 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing, tones, useFontStyle, type Tone} from '../../shared/theme';
-import {Icon, layoutStyles, Row, Text, type IconComponent} from '../../shared/ui';
+import {
+  Icon,
+  layoutStyles,
+  Row,
+  Text,
+  type IconComponent,
+} from '../../shared/ui';
 
 type StatusLineProps = {label: string; icon: IconComponent; tone: Tone};
 

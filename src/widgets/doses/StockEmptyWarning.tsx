@@ -12,15 +12,25 @@ import {Badge} from '../../shared/ui';
 type StockEmptyWarningProps = {data: MemberData; medicines: Medicine[]};
 
 /** Renders nothing while each of `medicines` is in stock or uncounted. */
-export const StockEmptyWarning = ({data, medicines}: StockEmptyWarningProps): ReactNode => {
+export const StockEmptyWarning = ({
+  data,
+  medicines,
+}: StockEmptyWarningProps): ReactNode => {
   const {t} = useTranslation('doses');
   const now = useAppSelector(selectNow);
   const names = medicines
-    .filter(({id, isStockTracked}) => isStockTracked && calculateStock(data, id, now) === 0)
+    .filter(
+      ({id, isStockTracked}) =>
+        isStockTracked && calculateStock(data, id, now) === 0,
+    )
     .map(medicine => medicine.name);
   return (
     names.length > 0 && (
-      <Badge tone="warning" icon={TriangleAlert} label={t('stockEmpty', {names: formatList(names)})} />
+      <Badge
+        tone="warning"
+        icon={TriangleAlert}
+        label={t('stockEmpty', {names: formatList(names)})}
+      />
     )
   );
 };

@@ -1,11 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
-import {useFormState, type FieldValues, type UseFormReturn} from 'react-hook-form';
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Member} from '../../shared/api/types';
 import {
-  BackBar, Button, FieldError, Screen, ScreenTitle, useLeaveConfirmation, useSaveAction, useToast,
+  BackBar,
+  Button,
+  FieldError,
+  Screen,
+  ScreenTitle,
+  useLeaveConfirmation,
+  useSaveAction,
+  useToast,
 } from '../../shared/ui';
 import {useMemberLabels} from '../members/useMemberLabels';
 
@@ -20,7 +31,12 @@ type TakenDoseFormProps<Values extends FieldValues> = PropsWithChildren<{
 
 /** The frame of a form that records a dose with the time it was taken. It saves once, then closes. */
 export const TakenDoseForm = <Values extends FieldValues>({
-  title, member, form, timeError, onSave, children,
+  title,
+  member,
+  form,
+  timeError,
+  onSave,
+  children,
 }: TakenDoseFormProps<Values>): ReactNode => {
   const {t} = useTranslation('doses');
   const navigation = useNavigation();
@@ -46,7 +62,13 @@ export const TakenDoseForm = <Values extends FieldValues>({
       footer={
         <>
           <FieldError message={timeError} />
-          <Button icon={Check} label={saveLabel} isLoading={isSaving} isDisabled={isSaved} onPress={() => runSave(submitForm)} />
+          <Button
+            icon={Check}
+            label={saveLabel}
+            isLoading={isSaving}
+            isDisabled={isSaved}
+            onPress={() => runSave(submitForm)}
+          />
         </>
       }
     >

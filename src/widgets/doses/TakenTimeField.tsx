@@ -15,7 +15,12 @@ type TakenTimeFieldProps = {
   scheduledTime?: LocalTime;
 };
 
-export const TakenTimeField = ({member, value, onChange, scheduledTime}: TakenTimeFieldProps): ReactNode => {
+export const TakenTimeField = ({
+  member,
+  value,
+  onChange,
+  scheduledTime,
+}: TakenTimeFieldProps): ReactNode => {
   const {t} = useTranslation('doses');
   const {localNow, today, describeTime, getZoneNote} = useMemberTime(member);
   const timeLabel = getZoneNote(localNow)

@@ -7,9 +7,17 @@ import {Button, EmptyState} from '../../shared/ui';
 import {SlotList} from './SlotList';
 import {useMemberTime} from './useMemberTime';
 
-type TodayListProps = {data: MemberData; header: ReactNode; onShowUpcoming: () => void};
+type TodayListProps = {
+  data: MemberData;
+  header: ReactNode;
+  onShowUpcoming: () => void;
+};
 
-export const TodayList = ({data, header, onShowUpcoming}: TodayListProps): ReactNode => {
+export const TodayList = ({
+  data,
+  header,
+  onShowUpcoming,
+}: TodayListProps): ReactNode => {
   const {t} = useTranslation('doses');
   const {now, today} = useMemberTime(data.member);
   const slots = useMemo(
@@ -22,7 +30,12 @@ export const TodayList = ({data, header, onShowUpcoming}: TodayListProps): React
       slots={slots}
       header={header}
       emptyState={
-        <EmptyState icon={CalendarCheck} color="mint" title={t('list.todayEmptyTitle')} message={t('list.todayEmptyMessage')}>
+        <EmptyState
+          icon={CalendarCheck}
+          color="mint"
+          title={t('list.todayEmptyTitle')}
+          message={t('list.todayEmptyMessage')}
+        >
           <Button label={t('list.seeUpcoming')} onPress={onShowUpcoming} />
         </EmptyState>
       }

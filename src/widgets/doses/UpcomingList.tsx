@@ -21,8 +21,16 @@ export const UpcomingList = ({data, header}: UpcomingListProps): ReactNode => {
       slots={slots}
       header={header}
       emptyState={
-        <EmptyState icon={CalendarDays} color="sky" title={t('list.upcomingEmptyTitle')} message={t('list.upcomingEmptyMessage')}>
-          <Button label={t('list.seeMedicines')} onPress={() => navigation.navigate('Tabs', {screen: 'Medicines'})} />
+        <EmptyState
+          icon={CalendarDays}
+          color="sky"
+          title={t('list.upcomingEmptyTitle')}
+          message={t('list.upcomingEmptyMessage')}
+        >
+          <Button
+            label={t('list.seeMedicines')}
+            onPress={() => navigation.navigate('Tabs', {screen: 'Medicines'})}
+          />
         </EmptyState>
       }
     />

@@ -6,7 +6,9 @@ import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
 import {convertToLocalTime} from '../../shared/time';
 
 /** The result writes "Taken at 8:02 AM" or "Skipped", and who marked it if the member is linked. */
-export const useAnswerText = (member: Member): ((answer: DoseEvent) => string) => {
+export const useAnswerText = (
+  member: Member,
+): ((answer: DoseEvent) => string) => {
   const {t} = useTranslation('doses');
   const userId = useAppSelector(selectUserId);
   const {formatDate, formatTime} = useDateTimeFormatter();
@@ -19,7 +21,10 @@ export const useAnswerText = (member: Member): ((answer: DoseEvent) => string) =
     const time = formatTime(takenTime.timeOfDay);
     return takenTime.localDate === localDate
       ? t('answer.taken', {time})
-      : t('answer.takenOnDate', {time, date: formatDate(takenTime.localDate, 'short')});
+      : t('answer.takenOnDate', {
+          time,
+          date: formatDate(takenTime.localDate, 'short'),
+        });
   };
 
   return answer => {

@@ -39,7 +39,8 @@ export const useMemberTime = ({timeZone}: Member): MemberTime => {
       [formatTimePhrase(localTime, today, formatter), getZoneNote(localTime)]
         .filter(Boolean)
         .join(' ');
-    const describeDate = (localDate: LocalDate) => formatDayHeading(localDate, today, formatter);
+    const describeDate = (localDate: LocalDate) =>
+      formatDayHeading(localDate, today, formatter);
     return {now, localNow, today, getZoneNote, describeTime, describeDate};
   }, [now, timeZone, deviceTimeZone, formatter]);
 };

@@ -1,0 +1,63 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {listSlotDoses} from '../../features/doses/slots';
+import {selectMemberData} from '../../features/entities/selectors';
+import type {ScreenProps} from '../../shared/navigation/routes';
+import {selectNow} from '../../shared/store/deviceSlice';
+import {useAppSelector} from '../../shared/store/hooks';
+import {spacing} from '../../shared/theme';
+import {Button, LightStatusBar, Row, Screen} from '../../shared/ui';
+import {DoseCard} from '../../widgets/doses/DoseCard';
+import {DoseFooter} from '../../widgets/doses/DoseFooter';
+import {DoseHeading} from '../../widgets/doses/DoseHeading';
+import {RemovedSlotCard} from '../../widgets/doses/RemovedSlotCard';
+import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
+
+export const DoseScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'Dose'>): ReactNode => {
+  const {t} = useTranslation(['doses', 'common']);
+  const {memberId, ...slotTime} = route.params;
+  const data = useAppSelector(state => selectMemberData(state, memberId));
+  const now = useAppSelector(selectNow);
+  if (!data) {
+    return <RemovedItemScreen />;
+  }
+
+  const doses = listSlotDoses(data, slotTime, now);
+  const slotProps = {member: data.member, slotTime, doses};
+
+  return (
+    <Screen
+      background="gradient"
+      header={
+        <Row style={styles.header}>
+          <Button
+            variant="inverseText"
+            size="compact"
+            icon={X}
+            label={t('common:actions.close')}
+            onPress={navigation.goBack}
+          />
+        </Row>
+      }
+      footer={
+        doses.length > 0 && (
+          <DoseFooter {...slotProps} onClose={navigation.goBack} />
+        )
+      }
+    >
+      <LightStatusBar />
+      <DoseHeading {...slotProps} />
+      {doses.map(dose => (
+        <DoseCard key={dose.key} data={data} dose={dose} />
+      ))}
+      {doses.length === 0 && <RemovedSlotCard memberId={memberId} />}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({header: {paddingHorizontal: spacing.gutter}});

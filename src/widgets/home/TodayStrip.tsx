@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {buildSlotId, type Slot} from '../../features/doses/slots';
+import {getSlotStatus} from '../../features/doses/slotStatus';
+import type {Member} from '../../shared/api/types';
+import {selectNow} from '../../shared/store/deviceSlice';
+import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
+import {colors, radii, spacing, tones} from '../../shared/theme';
+import {getDayPeriod} from '../../shared/time';
+import {Icon, Text, Touchable} from '../../shared/ui';
+import {dayPeriodIcons} from '../doses/dayPeriodIcons';
+import {statusAppearances} from '../doses/statusAppearances';
+import {useHomeLayout} from './useHomeLayout';
+
+type TodayStripProps = {member: Member; slots: Slot[]};
+
+export const TodayStrip = ({member, slots}: TodayStripProps): ReactNode => {
+  const {t} = useTranslation(['home', 'doses']);
+  const navigation = useNavigation();
+  const now = useAppSelector(selectNow);
+  const {formatTime, formatShortTime} = useDateTimeFormatter();
+  const {isNarrow} = useHomeLayout();
+
+  return (
+    <View style={styles.strip}>
+      {slots.map(slot => {
+        const {timeOfDay} = slot;
+        const status = getSlotStatus(slot.doses, now);
+        const {icon, tone} = statusAppearances[status];
+        const {foreground, background} = tones[tone];
+        return (
+          <Touchable
+            key={timeOfDay}
+            label={t('strip.label', {
+              time: formatTime(timeOfDay),
+              status: t(`doses:status.${status}`),
+            })}
+            onPress={() =>
+              navigation.navigate('Dose', buildSlotId(member.id, slot))
+            }
+            style={[
+              styles.slot,
+              isNarrow && styles.halfWidth,
+              {backgroundColor: colors[background]},
+            ]}
+          >
+            <Icon
+              icon={
+                status === 'pending'
+                  ? dayPeriodIcons[getDayPeriod(timeOfDay)]
+                  : icon
+              }
+              color={foreground}
+            />
+            <Text variant="bodyStrong" color={foreground}>
+              {formatShortTime(timeOfDay)}
+            </Text>
+            <Text color={foreground}>{t(`strip.${status}`)}</Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
+  slot: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.tiny,
+    paddingVertical: spacing.small,
+    borderRadius: radii.tile,
+  },
+  halfWidth: {minWidth: '40%'},
+});
