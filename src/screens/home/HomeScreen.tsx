@@ -13,8 +13,6 @@ import {HomeTiles} from '../../widgets/home/HomeTiles';
 import {PausedBanner} from '../../widgets/medicines/PausedBanner';
 import {RecentChangeBanner} from '../../widgets/medicines/RecentChangeBanner';
 import {ScheduleConflictBanner} from '../../widgets/medicines/ScheduleConflictBanner';
-import {NotificationsBanner} from '../../widgets/reminders/NotificationsBanner';
-import {TimeZoneQuestion} from '../../widgets/reminders/TimeZoneQuestion';
 import {BackupBanner} from '../../widgets/sync/BackupBanner';
 
 export const HomeScreen = (): ReactNode => {
@@ -23,7 +21,6 @@ export const HomeScreen = (): ReactNode => {
   if (!data) {
     return null;
   }
-  // An answer can make a banner appear, so banners come after the dose cards and never move them.
   return (
     <View style={styles.screen}>
       <LightStatusBar />
@@ -33,12 +30,16 @@ export const HomeScreen = (): ReactNode => {
       <ScrollView bounces={false}>
         <HomeHeader member={data.member} />
         <View key={data.member.id} style={styles.content}>
-          <HomeDoseCards data={data} />
-          <BackupBanner />
-          <NotificationsBanner />
-          <TimeZoneQuestion />
           <ScheduleConflictBanner data={data} />
-          <PausedBanner data={data} />
+          <HomeDoseCards
+            data={data}
+            banners={
+              <>
+                <BackupBanner />
+                <PausedBanner data={data} />
+              </>
+            }
+          />
           <RecentChangeBanner data={data} />
           <AsNeededSection data={data} />
           <FirstRecordButton data={data} />

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MemberData} from '../../features/entities/memberData';
+import {selectNow} from '../../shared/store/deviceSlice';
+import {useAppSelector} from '../../shared/store/hooks';
 import {buildLocalDateTime} from '../../shared/time';
 import {FirstMedicineCard} from '../doses/FirstMedicineCard';
 import {DayCompleteCard} from './DayCompleteCard';
@@ -9,16 +11,30 @@ import {SlotCard} from './SlotCard';
 import {TodayStrip} from './TodayStrip';
 import {useHomeAgenda} from './useHomeAgenda';
 
-type HomeDoseCardsProps = {data: MemberData};
+type HomeDoseCardsProps = {
+  data: MemberData;
+  /** Shown first, unless a due or missed dose needs an answer. */
+  banners: ReactNode;
+};
 
-export const HomeDoseCards = ({data}: HomeDoseCardsProps): ReactNode => {
+export const HomeDoseCards = ({
+  data,
+  banners,
+}: HomeDoseCardsProps): ReactNode => {
   const {t} = useTranslation('home');
+  const now = useAppSelector(selectNow);
   const {member} = data;
   const {cardSlots, todaySlots, nextSlot} = useHomeAgenda(data);
 
   if (Object.keys(data.medicines).length === 0) {
-    return <FirstMedicineCard member={member} title={t('firstMedicine')} />;
+    return (
+      <>
+        {banners}
+        <FirstMedicineCard member={member} title={t('firstMedicine')} />
+      </>
+    );
   }
+  const areCardsFirst = cardSlots.some(slot => slot.scheduledAt <= now);
   const overview = (
     <>
       {todaySlots.length > 0 && (
@@ -29,14 +45,18 @@ export const HomeDoseCards = ({data}: HomeDoseCardsProps): ReactNode => {
       )}
     </>
   );
-  if (cardSlots.length === 0) {
-    return (
-      <DayCompleteCard todaySlots={todaySlots}>{overview}</DayCompleteCard>
-    );
-  }
-  return cardSlots.map((slot, index) => (
-    <SlotCard key={buildLocalDateTime(slot)} data={data} slot={slot}>
-      {index === 0 && overview}
-    </SlotCard>
-  ));
+  return (
+    <>
+      {!areCardsFirst && banners}
+      {cardSlots.length === 0 && (
+        <DayCompleteCard todaySlots={todaySlots}>{overview}</DayCompleteCard>
+      )}
+      {cardSlots.map((slot, index) => (
+        <SlotCard key={buildLocalDateTime(slot)} data={data} slot={slot}>
+          {index === 0 && overview}
+        </SlotCard>
+      ))}
+      {areCardsFirst && banners}
+    </>
+  );
 };
