@@ -29,10 +29,15 @@ export const formatTimes = (
       .map(formatTime),
   );
 
+export const formatWeekday = (
+  isoWeekday: number,
+  {formatDate}: DateTimeFormatter,
+): string => formatDate(addDays(REFERENCE_SUNDAY, isoWeekday), 'weekday');
+
 /** "every day", "on Monday and Friday" or "21 days on, then 7 days off". */
 export const describeRecurrence = (
   recurrence: Schedule['recurrence'],
-  {formatDate}: DateTimeFormatter,
+  formatter: DateTimeFormatter,
 ): string => {
   switch (recurrence.pattern) {
     case 'daily':
@@ -42,7 +47,7 @@ export const describeRecurrence = (
     case 'weekdays': {
       const names = uniq(recurrence.weekdays)
         .sort()
-        .map(day => formatDate(addDays(REFERENCE_SUNDAY, day), 'weekday'));
+        .map(day => formatWeekday(day, formatter));
       return names.length === 7
         ? t('recurrence.interval', {count: 1})
         : t('recurrence.weekdays', {
