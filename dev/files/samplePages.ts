@@ -1,0 +1,55 @@
+import type {RecordType} from '../../src/shared/api/types';
+import type {SamplePage} from './drawSamplePage';
+
+export const samplePages: Record<RecordType, SamplePage> = {
+  prescription: {
+    facility: 'Riverside Surgery',
+    title: 'Prescription',
+    color: '#1F5C99',
+    rows: [
+      ['Metformin 500 mg tablets', 'One twice a day, after food. Supply 60.'],
+      ['Ramipril 5 mg capsules', 'One every morning. Supply 28.'],
+      ['Atorvastatin 20 mg tablets', 'One at night. Supply 28.'],
+    ],
+  },
+  lab_report: {
+    facility: 'City Lab',
+    title: 'Laboratory report',
+    color: '#17694F',
+    rows: [
+      ['Glucose, fasting', '6.1 mmol/L'],
+      ['HbA1c', '48 mmol/mol'],
+      ['Total cholesterol', '4.6 mmol/L'],
+      ['Creatinine', '78 µmol/L'],
+    ],
+  },
+  discharge: {
+    facility: 'St Mary’s Hospital',
+    title: 'Discharge summary',
+    color: '#5A35A3',
+    rows: [
+      ['Procedure', 'Left knee replacement'],
+      ['Stay', 'Four nights, orthopaedic ward'],
+      ['Follow-up', 'Outpatient clinic in six weeks'],
+    ],
+  },
+  bill: {
+    facility: 'St Mary’s Hospital',
+    title: 'Invoice',
+    color: '#8A5410',
+    rows: [
+      ['Consultation', '£180.00'],
+      ['X-ray', '£95.00'],
+      ['Total paid', '£275.00'],
+    ],
+  },
+  other: {
+    facility: 'Riverside Surgery',
+    title: 'Vaccination card',
+    color: '#9A3F1C',
+    rows: [
+      ['Influenza', 'Left arm'],
+      ['Shingles, second dose', 'Right arm'],
+    ],
+  },
+};
