@@ -20,7 +20,6 @@ import type {RootState} from '../../shared/store/types';
 export const PERSISTED_SLICE_NAMES = [
   'account',
   'memberSettings',
-  'pageTransfers',
   'reminders',
   'sync',
 ] as const;

@@ -1,6 +1,14 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {difference} from 'es-toolkit';
+import type {RootState} from '../../shared/store/types';
 
-type PageFilesState = {};
+/** An in-memory index of the page files on this phone. */
+type PageFilesState = {
+  isLoaded: boolean;
+  uriByPageId: Record<string, string>;
+  /** Pages in an open form, whose files are needed although they have no row. */
+  draftPageIds: string[];
+};
 
 declare module '../../shared/store/types' {
   interface RootState {
@@ -8,10 +16,54 @@ declare module '../../shared/store/types' {
   }
 }
 
-const initialState: PageFilesState = {};
+const initialState: PageFilesState = {
+  isLoaded: false,
+  uriByPageId: {},
+  draftPageIds: [],
+};
 
 export const pageFilesSlice = createSlice({
   name: 'pageFiles',
   initialState,
-  reducers: {},
+  reducers: {
+    pageFilesLoaded: (
+      state,
+      {payload}: PayloadAction<Record<string, string>>,
+    ) => {
+      state.isLoaded = true;
+      state.uriByPageId = {...payload, ...state.uriByPageId};
+    },
+    pageFileStored: (
+      state,
+      {payload}: PayloadAction<{pageId: string; uri: string}>,
+    ) => {
+      state.uriByPageId[payload.pageId] = payload.uri;
+    },
+    pageFileDeleted: (state, {payload}: PayloadAction<string>) => {
+      delete state.uriByPageId[payload];
+    },
+    draftPageAdded: (state, {payload}: PayloadAction<string>) => {
+      state.draftPageIds.push(payload);
+    },
+    draftPagesReleased: (state, {payload}: PayloadAction<string[]>) => {
+      state.draftPageIds = difference(state.draftPageIds, payload);
+    },
+  },
 });
+
+export const {
+  pageFilesLoaded,
+  pageFileStored,
+  pageFileDeleted,
+  draftPageAdded,
+  draftPagesReleased,
+} = pageFilesSlice.actions;
+
+export const selectPageUris = (state: RootState): Record<string, string> =>
+  state.pageFiles.uriByPageId;
+
+/** Returns undefined while the page's file is not on this phone. */
+export const selectPageUri = (
+  state: RootState,
+  pageId: string,
+): string | undefined => state.pageFiles.uriByPageId[pageId];

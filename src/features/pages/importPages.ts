@@ -1,0 +1,87 @@
+import {v4 as createUuid} from 'uuid';
+import type {
+  PageFileStorage,
+  PickedFile,
+} from '../../shared/services/fileServices';
+import {commitAction} from '../../shared/store/commitAction';
+import type {AppThunk} from '../../shared/store/types';
+import type {DraftPage} from '../records/saveRecord';
+import {storePageFile} from './pageFiles';
+import {draftPageAdded, draftPagesReleased} from './pageFilesSlice';
+import {detectMimeType, FILE_HEADER_BYTES} from './pageFileTypes';
+
+export const MAX_PAGE_COUNT = 20;
+const MAX_PAGE_BYTES = 20 * 1024 * 1024;
+
+type RefusalReason =
+  'tooLarge' | 'empty' | 'unsupportedType' | 'unreadable' | 'tooManyPages';
+
+export type FileRefusal = {name: string | null; reason: RefusalReason};
+
+type ImportResult = {pages: DraftPage[]; refusals: FileRefusal[]};
+
+const inspectFile = async (storage: PageFileStorage, uri: string) => {
+  const sizeBytes = await storage.getFileSize(uri);
+  if (sizeBytes === 0) {
+    return 'empty';
+  }
+  if (sizeBytes > MAX_PAGE_BYTES) {
+    return 'tooLarge';
+  }
+  const mimeType = detectMimeType(
+    await storage.readFileHeader(uri, FILE_HEADER_BYTES),
+  );
+  return mimeType ? {mimeType, sizeBytes} : 'unsupportedType';
+};
+
+const importFile =
+  (
+    temporaryUri: string | null,
+    isRecordFull: boolean,
+  ): AppThunk<Promise<DraftPage | RefusalReason>> =>
+  async (dispatch, _getState, {services: {pageFileStorage}}) => {
+    if (temporaryUri === null) {
+      return 'unreadable';
+    }
+    const inspection = isRecordFull
+      ? 'tooManyPages'
+      : await inspectFile(pageFileStorage, temporaryUri);
+    if (typeof inspection === 'string') {
+      await pageFileStorage.deleteFile(temporaryUri);
+      return inspection;
+    }
+    const {mimeType, sizeBytes} = inspection;
+    if (mimeType === 'image/heic') {
+      const jpegUri = await pageFileStorage.convertToJpeg(temporaryUri);
+      return dispatch(importFile(jpegUri, isRecordFull));
+    }
+    const page = {id: createUuid(), mimeType, sizeBytes};
+    // Precedes the file, which would otherwise be deleted as unreferenced.
+    dispatch(draftPageAdded(page.id));
+    await dispatch(storePageFile(page, temporaryUri));
+    return page;
+  };
+
+/** Stores up to `maxCount` acceptable files as draft pages, and names each refused one. */
+export const importPages =
+  (files: PickedFile[], maxCount: number): AppThunk<Promise<ImportResult>> =>
+  async dispatch => {
+    const pages: DraftPage[] = [];
+    const refusals: FileRefusal[] = [];
+    for (const {name, temporaryUri} of files) {
+      // A file system error is shown but not reported, since its path can hold the file's name.
+      const result = await dispatch(
+        importFile(temporaryUri, pages.length >= maxCount),
+      ).catch((): RefusalReason => 'unreadable');
+      if (typeof result === 'string') {
+        refusals.push({name, reason: result});
+      } else {
+        pages.push(result);
+      }
+    }
+    return {pages, refusals};
+  };
+
+/** Lets unsaved files be deleted. As a commit, it runs after a save that is still being written. */
+export const releaseDraftPages = (pageIds: string[]): AppThunk =>
+  commitAction(draftPagesReleased(pageIds));

@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import {selectMemberData} from '../../features/entities/selectors';
+import {listRecordPages} from '../../features/records/recordQueries';
+import type {ScreenProps} from '../../shared/navigation/routes';
+import {useAppSelector} from '../../shared/store/hooks';
+import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
+import {PageViewer} from '../../widgets/pages/PageViewer';
+import {usePrioritizedRecord} from '../../widgets/pages/usePrioritizedRecord';
+
+export const PageViewerScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'PageViewer'>): ReactNode => {
+  const {memberId, recordId, pageIndex: requestedIndex = 0} = route.params;
+  const data = useAppSelector(state => selectMemberData(state, memberId));
+  const pages = data ? listRecordPages(data, recordId) : [];
+  // Another phone can remove pages while the viewer is open.
+  const pageIndex = Math.min(requestedIndex, pages.length - 1);
+  const page = pages[pageIndex];
+  usePrioritizedRecord(recordId);
+  return page ? (
+    <PageViewer
+      page={page}
+      pageIndex={pageIndex}
+      pageCount={pages.length}
+      onPageIndexChange={index => navigation.setParams({pageIndex: index})}
+      onClose={navigation.goBack}
+    />
+  ) : (
+    <RemovedItemScreen />
+  );
+};

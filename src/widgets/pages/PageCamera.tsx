@@ -1,0 +1,116 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useServices} from '../../shared/services/Services';
+import {Button} from '../../shared/ui';
+import {CameraBlockedCard} from './CameraBlockedCard';
+import {CaptureControls} from './CaptureControls';
+import {CapturedPage} from './CapturedPage';
+import {CaptureReviewActions} from './CaptureReviewActions';
+import {DarkScreen, DarkScreenMessage} from './DarkScreen';
+import {FileRefusalBanner} from './FileRefusalBanner';
+import {usePageCamera} from './usePageCamera';
+import type {PageDraft} from './usePageDraft';
+
+type PageCameraProps = {
+  title: string;
+  draft: PageDraft;
+  onClose: () => void;
+  onDone: () => void;
+};
+
+/** Adds photographed pages to `draft`, showing each one for review. */
+export const PageCamera = ({
+  title,
+  draft,
+  onClose,
+  onDone,
+}: PageCameraProps): ReactNode => {
+  const {t} = useTranslation(['pages', 'common']);
+  const {CameraView, filePicker} = useServices();
+  const camera = usePageCamera();
+  const isFocused = useIsFocused();
+  const pageCount = draft.pages.length;
+  const [acceptedPageCount, setAcceptedPageCount] = useState(pageCount);
+
+  const {state} = camera.status;
+  const pageInReview =
+    pageCount > acceptedPageCount ? draft.pages.at(-1) : undefined;
+  const isBlocked =
+    !pageInReview && (state === 'denied' || state === 'unavailable');
+  const pageLabel = t('page', {
+    pageNumber: pageInReview ? pageCount : pageCount + 1,
+  });
+
+  const attachFile = () => draft.addFiles(() => filePicker.pickDocuments());
+
+  // Finishing during a capture would leave that page out.
+  const finishCapture = () => {
+    if (!draft.isImporting) {
+      onDone();
+    }
+  };
+
+  const renderFooter = () => {
+    if (pageInReview) {
+      return (
+        <CaptureReviewActions
+          isFull={draft.isFull}
+          onRetake={() => {
+            draft.removePage(pageInReview.id);
+            setAcceptedPageCount(pageCount - 1);
+          }}
+          onAddPage={() => setAcceptedPageCount(pageCount)}
+          onDone={finishCapture}
+        />
+      );
+    }
+    if (isBlocked) {
+      return (
+        pageCount > 0 && (
+          <Button
+            variant="inverse"
+            label={t('common:actions.done')}
+            onPress={finishCapture}
+          />
+        )
+      );
+    }
+    return (
+      <CaptureControls
+        camera={camera}
+        draft={draft}
+        onAttachFile={attachFile}
+        onDone={finishCapture}
+      />
+    );
+  };
+
+  // CameraView stays mounted while blocked, so that it notices a permission granted in Settings.
+  return (
+    <DarkScreen
+      title={pageCount > 0 ? pageLabel : title}
+      footer={renderFooter()}
+      onClose={onClose}
+    >
+      <CameraView
+        ref={camera.cameraRef}
+        isActive={isFocused}
+        isTorchOn={camera.isTorchOn && !pageInReview}
+        onStatusChange={camera.setStatus}
+      />
+      {pageInReview && <CapturedPage page={pageInReview} label={pageLabel} />}
+      {(isBlocked || draft.refusals.length > 0) && (
+        <DarkScreenMessage>
+          <FileRefusalBanner
+            refusals={draft.refusals}
+            onDismiss={draft.dismissRefusals}
+          />
+          {isBlocked && (
+            <CameraBlockedCard state={state} onAttachFile={attachFile} />
+          )}
+        </DarkScreenMessage>
+      )}
+    </DarkScreen>
+  );
+};

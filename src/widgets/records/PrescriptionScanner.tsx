@@ -1,0 +1,45 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {addScannedPrescription} from '../../features/records/saveRecord';
+import type {Member} from '../../shared/api/types';
+import {useAppDispatch} from '../../shared/store/hooks';
+import {useLeaveConfirmation, useSaveAction} from '../../shared/ui';
+import {useMemberLabels} from '../members/useMemberLabels';
+import {PageCamera} from '../pages/PageCamera';
+import {usePageDraft} from '../pages/usePageDraft';
+
+type PrescriptionScannerProps = {
+  member: Member;
+  onClose: () => void;
+  onSaved: (recordId: string) => void;
+};
+
+export const PrescriptionScanner = ({
+  member,
+  onClose,
+  onSaved,
+}: PrescriptionScannerProps): ReactNode => {
+  const {t} = useTranslation('records');
+  const dispatch = useAppDispatch();
+  const {forLabel} = useMemberLabels(member);
+  const {runSave} = useSaveAction();
+  const draft = usePageDraft();
+  const {allowLeaving} = useLeaveConfirmation(draft.pages.length > 0);
+
+  const savePrescription = async () => {
+    const recordId = await dispatch(
+      addScannedPrescription(member, draft.pages),
+    );
+    allowLeaving();
+    onSaved(recordId);
+  };
+
+  return (
+    <PageCamera
+      title={forLabel ?? t('types.prescription')}
+      draft={draft}
+      onClose={onClose}
+      onDone={() => runSave(savePrescription)}
+    />
+  );
+};
