@@ -1,9 +1,6 @@
-/**
- * @format
- */
-
-import {AppRegistry} from 'react-native';
-import App from './App';
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
 import {name as appName} from './app.json';
+import {registerApp} from './src/native/registerApp';
 
-AppRegistry.registerComponent(appName, () => App);
+registerApp(appName);

@@ -1,4 +1,4 @@
-import {deburr, once, sortBy, uniq} from 'es-toolkit';
+import {deburr, once, sortBy, union} from 'es-toolkit';
 import Fuse from 'fuse.js';
 import brandNames from './brandNames.json';
 import genericNames from './genericNames.json';
@@ -6,75 +6,87 @@ import genericNames from './genericNames.json';
 const MAX_SUGGESTIONS = 5;
 const MIN_PREFIX_LENGTH = 2;
 const MIN_FUZZY_LENGTH = 4;
-const MAX_FUZZY_LENGTH = 24;
-const FUZZY_THRESHOLD = 0.3;
+const MAX_QUERY_LENGTH = 32;
+const FUZZY_THRESHOLD = 0.26;
 /** Without a JIT, fuse.js needs several frames to score the whole list. */
-const MAX_FUZZY_CANDIDATES = 40;
+const MAX_FUZZY_CANDIDATES = 8;
 
-type NameEntry = {name: string; searchKey: string};
+type NameEntry = {name: string; words: string[]; searchKey: string};
 
-const createSearchKey = (text: string): string =>
-  deburr(text)
-    .toLowerCase()
-    .replace(/[\s\-/+.,]/g, '');
+const createEntry = (name: string): NameEntry => {
+  const words = name.toLowerCase().split(/[\s\-/+.,]+/);
+  return {name, words, searchKey: words.join('')};
+};
 
-const listEntries = once((): NameEntry[] =>
-  sortBy(
-    [...genericNames, ...brandNames].map(name => ({
-      name,
-      searchKey: createSearchKey(name),
-    })),
-    ['searchKey'],
-  ),
+const listEntries = once(() =>
+  [...genericNames, ...brandNames].map(createEntry),
 );
 
-const listBigrams = (text: string): string[] =>
-  Array.from({length: text.length - 1}, (_, index) =>
-    text.slice(index, index + 2),
-  );
+const getKeyLength = ({searchKey}: NameEntry): number => searchKey.length;
 
-/** Returns the entries that share the most bigrams with `query`. */
-const listFuzzyCandidates = (query: string): NameEntry[] => {
-  const bigrams = listBigrams(query);
-  return listEntries()
-    .map(entry => ({
-      entry,
-      sharedCount: bigrams.filter(bigram => entry.searchKey.includes(bigram))
-        .length,
-    }))
-    .filter(({sharedCount}) => sharedCount >= bigrams.length / 3)
-    .sort((first, second) => second.sharedCount - first.sharedCount)
+/** Lists the names that start with the query, then those with a word for each of its words. */
+const listPrefixMatches = (query: NameEntry): NameEntry[] => {
+  const [firstWord = ''] = query.words;
+  const candidates = listEntries().filter(({searchKey}) =>
+    searchKey.includes(firstWord),
+  );
+  const nameMatches = candidates.filter(({searchKey}) =>
+    searchKey.startsWith(query.searchKey),
+  );
+  const wordMatches = candidates.filter(({words}) =>
+    query.words.every(prefix => words.some(word => word.startsWith(prefix))),
+  );
+  return union(
+    sortBy(nameMatches, ['searchKey']),
+    sortBy(wordMatches, [getKeyLength]),
+  );
+};
+
+/** Lists the names that share the most bigrams with `queryKey`, shortest first among equals. */
+const listFuzzyCandidates = (queryKey: string): NameEntry[] => {
+  const sharedCounts = new Map<NameEntry, number>();
+  for (let index = 0; index < queryKey.length - 1; index++) {
+    const bigram = queryKey.slice(index, index + 2);
+    for (const entry of listEntries()) {
+      if (entry.searchKey.includes(bigram)) {
+        sharedCounts.set(entry, (sharedCounts.get(entry) ?? 0) + 1);
+      }
+    }
+  }
+  return Array.from(sharedCounts, ([entry, count]) => ({entry, count}))
+    .filter(({count}) => count >= queryKey.length / 3)
+    .sort(
+      (first, second) =>
+        second.count - first.count ||
+        getKeyLength(first.entry) - getKeyLength(second.entry),
+    )
     .slice(0, MAX_FUZZY_CANDIDATES)
     .map(({entry}) => entry);
 };
 
-const listFuzzyMatches = (query: string): NameEntry[] => {
-  if (query.length < MIN_FUZZY_LENGTH || query.length > MAX_FUZZY_LENGTH) {
-    return [];
-  }
-  return new Fuse(listFuzzyCandidates(query), {
+const listFuzzyMatches = (queryKey: string): NameEntry[] =>
+  new Fuse(listFuzzyCandidates(queryKey), {
     keys: ['searchKey'],
     threshold: FUZZY_THRESHOLD,
   })
-    .search(query)
+    .search(queryKey)
     .map(({item}) => item);
-};
 
 /**
- * Returns up to 5 names: those that start with `text`, then similar spellings. Case, accents,
- * spaces and punctuation are ignored.
+ * Returns up to 5 prefix matches, ignoring case, accents, spaces and punctuation. Similar
+ * spellings are returned only when there is none, so that a correctly typed name is never listed
+ * beside a different medicine that resembles it.
  */
 export const suggestMedicineNames = (text: string): string[] => {
-  const query = createSearchKey(text);
-  if (query.length < MIN_PREFIX_LENGTH) {
+  const query = createEntry(deburr(text.trim()));
+  const queryLength = query.searchKey.length;
+  if (queryLength < MIN_PREFIX_LENGTH || queryLength > MAX_QUERY_LENGTH) {
     return [];
   }
-  const prefixMatches = listEntries().filter(({searchKey}) =>
-    searchKey.startsWith(query),
-  );
-  const fuzzyMatches =
-    prefixMatches.length < MAX_SUGGESTIONS ? listFuzzyMatches(query) : [];
-  return uniq([...prefixMatches, ...fuzzyMatches])
-    .slice(0, MAX_SUGGESTIONS)
-    .map(({name}) => name);
+  const prefixMatches = listPrefixMatches(query);
+  const matches =
+    prefixMatches.length === 0 && queryLength >= MIN_FUZZY_LENGTH
+      ? listFuzzyMatches(query.searchKey)
+      : prefixMatches;
+  return matches.slice(0, MAX_SUGGESTIONS).map(({name}) => name);
 };

@@ -1,0 +1,26 @@
+import type {Services} from '../shared/services/Services';
+import {API_URL, SENTRY_DSN} from './configuration';
+import {createSentryCrashReporter} from './crashReports/createSentryCrashReporter';
+import {createNativeNetworkMonitor} from './createNativeNetworkMonitor';
+import {createNativeTokenStorage} from './createNativeTokenStorage';
+import {nativeDeviceLocale} from './nativeDeviceLocale';
+import {nativeKeyValueStorage} from './nativeKeyValueStorage';
+import {notifeeReminderScheduler} from './notifications/notifeeReminderScheduler';
+
+export const createNativeServices = (): Services => {
+  const crashReporter = createSentryCrashReporter(SENTRY_DSN);
+  return {
+    apiTransport: {
+      baseUrl: API_URL,
+      sendRequest: request => fetch(request),
+      openWebSocket: url => new WebSocket(url),
+    },
+    clock: {getTime: () => Date.now()},
+    crashReporter,
+    deviceLocale: nativeDeviceLocale,
+    keyValueStorage: nativeKeyValueStorage,
+    networkMonitor: createNativeNetworkMonitor(),
+    reminderScheduler: notifeeReminderScheduler,
+    tokenStorage: createNativeTokenStorage(crashReporter),
+  };
+};
