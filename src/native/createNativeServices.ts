@@ -3,6 +3,7 @@ import {API_URL, SENTRY_DSN} from './configuration';
 import {createSentryCrashReporter} from './crashReports/createSentryCrashReporter';
 import {createNativeNetworkMonitor} from './createNativeNetworkMonitor';
 import {createNativeTokenStorage} from './createNativeTokenStorage';
+import {createNativeFileServices} from './files/createNativeFileServices';
 import {nativeDeviceLocale} from './nativeDeviceLocale';
 import {nativeKeyValueStorage} from './nativeKeyValueStorage';
 import {notifeeReminderScheduler} from './notifications/notifeeReminderScheduler';
@@ -10,6 +11,7 @@ import {notifeeReminderScheduler} from './notifications/notifeeReminderScheduler
 export const createNativeServices = (): Services => {
   const crashReporter = createSentryCrashReporter(SENTRY_DSN);
   return {
+    ...createNativeFileServices(),
     apiTransport: {
       baseUrl: API_URL,
       sendRequest: request => fetch(request),

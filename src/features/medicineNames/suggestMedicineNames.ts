@@ -1,4 +1,4 @@
-import {deburr, once, sortBy, union} from 'es-toolkit';
+import {deburr, memoize, once, sortBy, union} from 'es-toolkit';
 import Fuse from 'fuse.js';
 import brandNames from './brandNames.json';
 import genericNames from './genericNames.json';
@@ -42,15 +42,18 @@ const listPrefixMatches = (query: NameEntry): NameEntry[] => {
   );
 };
 
+const listEntriesWithBigram = memoize((bigram: string) =>
+  listEntries().filter(({searchKey}) => searchKey.includes(bigram)),
+);
+
 /** Lists the names that share the most bigrams with `queryKey`, shortest first among equals. */
 const listFuzzyCandidates = (queryKey: string): NameEntry[] => {
   const sharedCounts = new Map<NameEntry, number>();
   for (let index = 0; index < queryKey.length - 1; index++) {
-    const bigram = queryKey.slice(index, index + 2);
-    for (const entry of listEntries()) {
-      if (entry.searchKey.includes(bigram)) {
-        sharedCounts.set(entry, (sharedCounts.get(entry) ?? 0) + 1);
-      }
+    for (const entry of listEntriesWithBigram(
+      queryKey.slice(index, index + 2),
+    )) {
+      sharedCounts.set(entry, (sharedCounts.get(entry) ?? 0) + 1);
     }
   }
   return Array.from(sharedCounts, ([entry, count]) => ({entry, count}))
