@@ -1,12 +1,5 @@
 import {createDrawingContext, encodeJpeg} from './blobs';
-
-export type SamplePage = {
-  facility: string;
-  title: string;
-  /** A CSS colour. */
-  color: string;
-  rows: [label: string, detail: string][];
-};
+import {SAMPLE_NOTICE, type SamplePage} from './samplePages';
 
 const WIDTH = 900;
 const HEIGHT = 1200;
@@ -55,6 +48,6 @@ export const drawSamplePage = ({
       'M560 1080c30-90 60-60 30 0s50-70 60-20 30-30 50-5 40-25 120-15',
     ),
   );
-  drawText('Sample. Not a real medical document.', 1150, '24px', '#6A6A76');
+  drawText(SAMPLE_NOTICE, 1150, '24px', '#6A6A76');
   return encodeJpeg(context.canvas);
 };

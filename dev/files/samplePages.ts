@@ -1,9 +1,22 @@
-import type {RecordType} from '../../src/shared/api/types';
-import type {SamplePage} from './drawSamplePage';
+import type {
+  LabReading,
+  MedicalRecord,
+  RecordType,
+} from '../../src/shared/api/types';
+
+export type SamplePage = {
+  facility: string;
+  title: string;
+  /** `#RRGGBB`. */
+  color: string;
+  rows: [label: string, detail: string][];
+};
+
+export const SAMPLE_NOTICE = 'Sample. Not a real medical document.';
 
 export const samplePages: Record<RecordType, SamplePage> = {
   prescription: {
-    facility: 'Riverside Surgery',
+    facility: 'Park Road Surgery',
     title: 'Prescription',
     color: '#1F5C99',
     rows: [
@@ -44,7 +57,7 @@ export const samplePages: Record<RecordType, SamplePage> = {
     ],
   },
   other: {
-    facility: 'Riverside Surgery',
+    facility: 'Park Road Surgery',
     title: 'Vaccination card',
     color: '#9A3F1C',
     rows: [
@@ -52,4 +65,20 @@ export const samplePages: Record<RecordType, SamplePage> = {
       ['Shingles, second dose', 'Right arm'],
     ],
   },
+};
+
+export const createSamplePage = (
+  {type, title, facility}: MedicalRecord,
+  readings: LabReading[],
+): SamplePage => {
+  const template = samplePages[type];
+  return {
+    ...template,
+    title,
+    facility: facility ?? template.facility,
+    rows:
+      readings.length > 0
+        ? readings.map(({label, value, unit}) => [label, `${value} ${unit}`])
+        : template.rows,
+  };
 };
