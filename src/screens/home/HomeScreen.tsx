@@ -13,6 +13,8 @@ import {HomeTiles} from '../../widgets/home/HomeTiles';
 import {PausedBanner} from '../../widgets/medicines/PausedBanner';
 import {RecentChangeBanner} from '../../widgets/medicines/RecentChangeBanner';
 import {ScheduleConflictBanner} from '../../widgets/medicines/ScheduleConflictBanner';
+import {NotificationsBanner} from '../../widgets/reminders/NotificationsBanner';
+import {TimeZoneQuestion} from '../../widgets/reminders/TimeZoneQuestion';
 import {BackupBanner} from '../../widgets/sync/BackupBanner';
 
 export const HomeScreen = (): ReactNode => {
@@ -36,6 +38,8 @@ export const HomeScreen = (): ReactNode => {
             banners={
               <>
                 <BackupBanner />
+                <NotificationsBanner />
+                <TimeZoneQuestion />
                 <PausedBanner data={data} />
               </>
             }

@@ -12,6 +12,7 @@ import {HistoryList} from '../../widgets/doses/HistoryList';
 import {TodayList} from '../../widgets/doses/TodayList';
 import {UpcomingList} from '../../widgets/doses/UpcomingList';
 import {MemberScreenTitle} from '../../widgets/members/MemberScreenTitle';
+import {NotificationsBanner} from '../../widgets/reminders/NotificationsBanner';
 
 const TABS = ['today', 'upcoming', 'history'] as const;
 
@@ -45,7 +46,7 @@ export const RemindersScreen = ({
 
   const selectedTab = route.params?.tab ?? 'today';
   const selectTab = (tab: (typeof TABS)[number]) => navigation.setParams({tab});
-  const listProps = {data, header: null};
+  const listProps = {data, header: <NotificationsBanner />};
   return (
     <Screen
       isScrollable={false}

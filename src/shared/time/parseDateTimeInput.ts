@@ -18,7 +18,7 @@ const parseIntegerInRange = (
   min: number,
   max: number,
 ): number | null => {
-  const digits = text.trim();
+  const digits = text.normalize('NFKC').trim();
   const value = Number(digits);
   return /^\d+$/.test(digits) && value >= min && value <= max ? value : null;
 };
@@ -37,7 +37,7 @@ export const parseDateInput = (input: DateInput): LocalDate | null => {
 /** An hour of 0 or above 12 is unambiguous, so it overrides `meridiem`. */
 export const parseTimeInput = (input: TimeInput): TimeOfDay | null => {
   const hour = parseIntegerInRange(input.hour, 0, 23);
-  const minute = parseIntegerInRange(input.minute || '0', 0, 59);
+  const minute = parseIntegerInRange(input.minute.trim() || '0', 0, 59);
   if (hour === null || minute === null) {
     return null;
   }

@@ -1,5 +1,6 @@
 import '../i18n/intlPolyfills';
 import {tzOffset} from '@date-fns/tz';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {DAY_MS, MINUTE_MS} from './durations';
 import type {LocalDate} from './localDate';
 import {splitLocalDateTime, type LocalTime, type TimeOfDay} from './timeOfDay';
@@ -7,8 +8,24 @@ import {splitLocalDateTime, type LocalTime, type TimeOfDay} from './timeOfDay';
 // Built on tzOffset alone: TZDate resolves a repeated hour differently depending on the host's
 // zone, and Hermes caches the device's offset, which makes local Date getters stale after travel.
 
-const getOffsetMs = (instant: number, timeZone: string): number =>
+const WEEK_MS = 7 * DAY_MS;
+
+const lookUpOffsetMs = (instant: number, timeZone: string): number =>
   tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+
+const getWeekStartOffsetMs = weakMapMemoize(
+  (timeZone: string, weekIndex: number) =>
+    lookUpOffsetMs(weekIndex * WEEK_MS, timeZone),
+);
+
+/** A lookup is slow under the polyfill, so it is repeated only in a week whose offset changes. */
+const getOffsetMs = (instant: number, timeZone: string): number => {
+  const weekIndex = Math.floor(instant / WEEK_MS);
+  const startOffsetMs = getWeekStartOffsetMs(timeZone, weekIndex);
+  return startOffsetMs === getWeekStartOffsetMs(timeZone, weekIndex + 1)
+    ? startOffsetMs
+    : lookUpOffsetMs(instant, timeZone);
+};
 
 /**
  * Returns epoch milliseconds. A time skipped by daylight saving moves forward by the gap, and a
