@@ -1,0 +1,138 @@
+import {v4 as createUuid} from 'uuid';
+import type {ScheduleVersion} from '../../shared/api/types';
+import {buildLocalDateTime, type LocalDateTime} from '../../shared/time';
+import type {DoseOccurrence} from '../doses/dose';
+import {getImmediateEffectiveFrom} from '../doses/getImmediateEffectiveFrom';
+import type {MemberData} from '../entities/memberData';
+import {upsertRows} from '../entities/upsertRows';
+import {isAsNeeded} from '../medicines/regimen';
+import {
+  getSuccessorFields,
+  listScheduleVersions,
+} from '../medicines/scheduleVersions';
+import {carryOverDoseTimeIds, type DoseTime} from './carryOverDoseTimeIds';
+import type {Draft} from './draft';
+import {listDateOccurrences} from './findOccurrences';
+
+type VersionContent = Omit<
+  ScheduleVersion,
+  | 'id'
+  | 'sequenceNumber'
+  | 'replacedVersionIds'
+  | 'createdAt'
+  | 'createdByUserId'
+>;
+
+/** Today's doses are included because an earlier edit can have removed the time of one. */
+const listPreviousTimes = (draft: Draft): DoseTime[] => [
+  ...(draft.state?.version.schedules ?? []),
+  ...listDateOccurrences(
+    draft.data,
+    draft.origin.medicineId,
+    draft.localNow.localDate,
+  ).flatMap(({doseTimeId, timeOfDay}) =>
+    doseTimeId ? [{doseTimeId, timeOfDay}] : [],
+  ),
+];
+
+const createEnteredContent = (
+  draft: Draft,
+  effectiveFrom: LocalDateTime,
+): VersionContent => {
+  const {dosage, origin, state, inactiveMode} = draft;
+  const runningCourseStart =
+    origin.kind === 'edit' ? state?.version.courseStartedAt : null;
+  return {
+    ...dosage,
+    medicineId: origin.medicineId,
+    effectiveFrom,
+    mode: inactiveMode ?? (isAsNeeded(dosage) ? 'as_needed' : 'scheduled'),
+    courseStartedAt:
+      dosage.maxDoseCount === null
+        ? null
+        : (runningCourseStart ?? effectiveFrom),
+    schedules: carryOverDoseTimeIds(dosage.schedules, listPreviousTimes(draft)),
+  };
+};
+
+const chainVersions = (
+  {data, origin, now, userId}: Draft,
+  contents: VersionContent[],
+): ScheduleVersion[] => {
+  const storedVersions = listScheduleVersions(data, origin.medicineId);
+  const versions: ScheduleVersion[] = [];
+  for (const content of contents) {
+    versions.push({
+      ...content,
+      ...getSuccessorFields([...storedVersions, ...versions]),
+      id: createUuid(),
+      createdAt: now,
+      createdByUserId: userId,
+    });
+  }
+  return versions;
+};
+
+/** Returns the last unanswered dose that a new or restarted medicine would have had today. */
+export const findEarlierDose = (draft: Draft): DoseOccurrence | null => {
+  const {data, origin, localNow} = draft;
+  if (origin.kind === 'edit') {
+    return null;
+  }
+  const startOfToday = buildLocalDateTime({...localNow, timeOfDay: '00:00'});
+  const scheduleVersions = chainVersions(draft, [
+    createEnteredContent(draft, startOfToday),
+  ]);
+  const lastDose = listDateOccurrences(
+    upsertRows(data, {scheduleVersions}),
+    origin.medicineId,
+    localNow.localDate,
+  )
+    .filter(dose => dose.timeOfDay < localNow.timeOfDay)
+    .at(-1);
+  return lastDose && !lastDose.answer ? lastDose : null;
+};
+
+export const getEffectiveFrom = (draft: Draft): LocalDateTime => {
+  const {data, now, origin, state, values, localNow, changeDate} = draft;
+  if (origin.kind !== 'edit' || !state) {
+    const includedDose = values.includesEarlierDose && findEarlierDose(draft);
+    return buildLocalDateTime(includedDose || localNow);
+  }
+  return changeDate === localNow.localDate ||
+    draft.dateQuestion === 'nextDoseDate'
+    ? getImmediateEffectiveFrom(data, state.medicine, now)
+    : buildLocalDateTime({localDate: changeDate, timeOfDay: '00:00'});
+};
+
+/**
+ * Returns the versions to store, oldest first. A version overrides every older one from its
+ * `effectiveFrom` on, so a planned change is cancelled by repeating the version in force, and
+ * kept by repeating it after the edit.
+ */
+export const createVersions = (draft: Draft): ScheduleVersion[] => {
+  const {state, values, localNow} = draft;
+  const contents: VersionContent[] = [];
+  if (state?.pendingVersions.length && values.keepsPlannedChange === false) {
+    contents.push({
+      ...state.version,
+      effectiveFrom: buildLocalDateTime(localNow),
+    });
+  }
+  if (draft.hasDosageChange) {
+    const effectiveFrom = getEffectiveFrom(draft);
+    contents.push(createEnteredContent(draft, effectiveFrom));
+    if (state && values.keepsPlannedChange) {
+      contents.push(
+        ...state.pendingVersions.filter(
+          version => version.effectiveFrom > effectiveFrom,
+        ),
+      );
+    }
+  }
+  return chainVersions(draft, contents);
+};
+
+/** Returns the member's data with the schedule that saving `draft` would give. */
+export const previewDraft = (draft: Draft): MemberData =>
+  upsertRows(draft.data, {scheduleVersions: createVersions(draft)});
