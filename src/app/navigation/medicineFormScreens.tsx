@@ -1,3 +1,6 @@
+import {MedicineFormScreen} from '../../screens/medicineForm/MedicineFormScreen';
 import {RootStack} from './RootStack';
 
-export const medicineFormScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const medicineFormScreens = (
+  <RootStack.Screen name="MedicineForm" component={MedicineFormScreen} />
+);

@@ -106,9 +106,7 @@ const findMixedTotal = (
   const matchesEitherDosage = [before.todayDoses, enteredAmounts].some(
     amounts => isEqual(sumAmounts(amounts), totals),
   );
-  return matchesEitherDosage
-    ? null
-    : {kind: 'mixedTotal', totals};
+  return matchesEitherDosage ? null : {kind: 'mixedTotal', totals};
 };
 
 /** Compares the doses that saving `draft` would give with the stored ones. */

@@ -14,7 +14,6 @@ import {
   type DosageValues,
 } from './formValues';
 
-
 type PartialValues = Partial<DosageValues>;
 
 const listWeekdaySchedules = (

@@ -56,8 +56,9 @@ const createEnteredContent = (
 };
 
 const chainVersions = (
-  {data, origin, now, userId}: Draft,
+  {data, origin, now}: Draft,
   contents: VersionContent[],
+  userId: string,
 ): ScheduleVersion[] => {
   const storedVersions = listScheduleVersions(data, origin.medicineId);
   const versions: ScheduleVersion[] = [];
@@ -73,18 +74,27 @@ const chainVersions = (
   return versions;
 };
 
+const previewContents = (
+  draft: Draft,
+  contents: VersionContent[],
+): MemberData =>
+  upsertRows(draft.data, {
+    scheduleVersions: chainVersions(
+      draft,
+      contents,
+      draft.data.member.ownerUserId,
+    ),
+  });
+
 /** Returns the last unanswered dose that a new or restarted medicine would have had today. */
 export const findEarlierDose = (draft: Draft): DoseOccurrence | null => {
-  const {data, origin, localNow} = draft;
+  const {origin, localNow} = draft;
   if (origin.kind === 'edit') {
     return null;
   }
   const startOfToday = buildLocalDateTime({...localNow, timeOfDay: '00:00'});
-  const scheduleVersions = chainVersions(draft, [
-    createEnteredContent(draft, startOfToday),
-  ]);
   const lastDose = listDateOccurrences(
-    upsertRows(data, {scheduleVersions}),
+    previewContents(draft, [createEnteredContent(draft, startOfToday)]),
     origin.medicineId,
     localNow.localDate,
   )
@@ -106,11 +116,10 @@ export const getEffectiveFrom = (draft: Draft): LocalDateTime => {
 };
 
 /**
- * Returns the versions to store, oldest first. A version overrides every older one from its
- * `effectiveFrom` on, so a planned change is cancelled by repeating the version in force, and
- * kept by repeating it after the edit.
+ * A version overrides every older one from its `effectiveFrom` on, so a planned change is
+ * cancelled by repeating the version in force, and kept by repeating it after the edit.
  */
-export const createVersions = (draft: Draft): ScheduleVersion[] => {
+const listContents = (draft: Draft): VersionContent[] => {
   const {state, values, localNow} = draft;
   const contents: VersionContent[] = [];
   if (state?.pendingVersions.length && values.keepsPlannedChange === false) {
@@ -130,9 +139,15 @@ export const createVersions = (draft: Draft): ScheduleVersion[] => {
       );
     }
   }
-  return chainVersions(draft, contents);
+  return contents;
 };
+
+/** Returns the versions to store, oldest first. An edit that changes no dose has none. */
+export const createVersions = (
+  draft: Draft,
+  userId: string,
+): ScheduleVersion[] => chainVersions(draft, listContents(draft), userId);
 
 /** Returns the member's data with the schedule that saving `draft` would give. */
 export const previewDraft = (draft: Draft): MemberData =>
-  upsertRows(draft.data, {scheduleVersions: createVersions(draft)});
+  previewContents(draft, listContents(draft));

@@ -1,4 +1,16 @@
+import {upperFirst} from 'es-toolkit';
 import type {DoseUnit, MedicineForm} from '../../shared/api/types';
+import {formatDoseUnit} from '../medicines/formatDose';
+
+export const MEDICINE_FORMS: MedicineForm[] = [
+  'tablet',
+  'capsule',
+  'syrup',
+  'drops',
+  'injection',
+  'inhaler',
+  'other',
+];
 
 /** The first unit of a form is its default. */
 export const DOSE_UNITS_BY_FORM: Record<
@@ -21,4 +33,12 @@ export const DOSE_UNITS_BY_FORM: Record<
     'ml',
     'mg',
   ],
+};
+
+/** "Tablets" or "mL". A symbol keeps its case, which is part of its meaning. */
+export const formatUnitLabel = (doseUnit: DoseUnit): string => {
+  const pluralName = formatDoseUnit(2, doseUnit);
+  return doseUnit === 'ml' || doseUnit === 'mg'
+    ? pluralName
+    : upperFirst(pluralName);
 };

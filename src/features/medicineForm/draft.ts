@@ -7,7 +7,7 @@ import {
   type LocalTime,
 } from '../../shared/time';
 import {getMedicineState, type MedicineState} from '../doses/medicineState';
-import type {MutationContext} from '../entities/commitMutations';
+import type {MemberData} from '../entities/memberData';
 import {isTaper} from '../medicines/regimen';
 import {convertToDosage} from './convertToDosage';
 import {isSameDosage, isSameProduct, type Dosage} from './dosage';
@@ -17,8 +17,10 @@ import type {MedicineFormValues} from './formValues';
 /** What the review asks about the day on which an edit begins. */
 export type DateQuestion = 'effectiveDate' | 'nextDoseDate';
 
+export type DraftContext = {data: MemberData; now: number};
+
 /** Valid form values, compared with the medicine as it is stored at `now`. */
-export type Draft = MutationContext & {
+export type Draft = DraftContext & {
   origin: FormOrigin;
   values: MedicineFormValues;
   localNow: LocalTime;
@@ -75,7 +77,7 @@ const getChosenDate = (
 export const createDraft = (
   origin: FormOrigin,
   values: MedicineFormValues,
-  {data, userId, now}: MutationContext,
+  {data, now}: DraftContext,
 ): Draft => {
   const localNow = convertToLocalTime(now, data.member.timeZone);
   const today = localNow.localDate;
@@ -103,7 +105,6 @@ export const createDraft = (
 
   return {
     data,
-    userId,
     now,
     origin,
     values,

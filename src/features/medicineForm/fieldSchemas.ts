@@ -15,11 +15,10 @@ export const createTextSchema = (
   findError: TextRule,
   isActive = true,
 ): StringSchema =>
-  string()
-    .test((text, context) => {
-      const message = isActive && findError(text ?? '');
-      return message ? context.createError({message}) : true;
-    });
+  string().test((text, context) => {
+    const message = isActive && findError(text ?? '');
+    return message ? context.createError({message}) : true;
+  });
 
 export const createMaxLengthRule =
   (maxLength: number): TextRule =>

@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import type {MedicineFormValues} from './formValues';
 
 export const STEP_COUNT = 4;
@@ -60,6 +61,10 @@ export const PAGE_DEFINITIONS: Record<FormPage, PageDefinition> = {
   directions: {stepNumber: 4, fieldNames: ['instructions']},
   color: {stepNumber: 4, fieldNames: []},
 };
+
+export const VALIDATED_FIELD_NAMES = uniq(
+  Object.values(PAGE_DEFINITIONS).flatMap(page => page.fieldNames),
+);
 
 /** Returns the page that asks for the details of the chosen frequency, if it has any. */
 const findFrequencyPage = ({frequency}: MedicineFormValues): FormPage | null =>

@@ -1,10 +1,11 @@
 import type {ScheduleVersion} from '../../shared/api/types';
 import {i18n} from '../../shared/i18n';
 import type {DoseOccurrence} from '../doses/dose';
-import type {MutationContext} from '../entities/commitMutations';
+import {isTaper} from '../medicines/regimen';
+import {getEndMode} from './activeChoices';
 import {assessDraft, type Assessment} from './assessDraft';
 import {findEarlierDose, getEffectiveFrom} from './createVersions';
-import {createDraft, type Draft} from './draft';
+import {createDraft, type Draft, type DraftContext} from './draft';
 import type {FormOrigin} from './formOrigin';
 import type {DateChoice, MedicineFormValues} from './formValues';
 import {hasNewStockCount} from './stockValues';
@@ -20,6 +21,8 @@ export type Review = {
   draft: Draft;
   firstDose: DoseOccurrence | null;
   earlierDose: DoseOccurrence | null;
+  /** True when a course of days would spend its first day without a dose. */
+  countsTodayWithoutDose: boolean;
   dateOptions: DateOption[];
   plannedVersions: ScheduleVersion[];
   needsStockCount: boolean;
@@ -62,7 +65,7 @@ const findPreselectedChoice = (
 export const createReview = (
   origin: FormOrigin,
   values: MedicineFormValues,
-  context: MutationContext,
+  context: DraftContext,
 ): Review => {
   const enteredDraft = createDraft(origin, values, context);
   const dateOptions = listDateOptions(enteredDraft);
@@ -71,10 +74,18 @@ export const createReview = (
     dateOptions.find(({choice}) => choice === values.changeDateChoice)
       ?.choice ?? findPreselectedChoice(enteredDraft, dateOptions),
   );
+  const {firstDose} = assessDraft(draft);
+  const earlierDose = findEarlierDose(draft);
+  const today = draft.localNow.localDate;
   return {
     draft,
-    firstDose: assessDraft(draft).firstDose,
-    earlierDose: findEarlierDose(draft),
+    firstDose,
+    earlierDose,
+    countsTodayWithoutDose:
+      (isTaper(draft.dosage) || getEndMode(values) === 'dayCount') &&
+      values.startDate === today &&
+      earlierDose !== null &&
+      firstDose?.localDate !== today,
     dateOptions,
     plannedVersions:
       origin.kind === 'edit' ? (draft.state?.pendingVersions ?? []) : [],

@@ -102,7 +102,7 @@ export const saveMedicine = (
     const draft = createDraft(origin, values, context);
     return [
       ...createMedicineMutations(draft),
-      ...createVersions(draft).map((row): Mutation => ({
+      ...createVersions(draft, context.userId).map((row): Mutation => ({
         operation: 'create',
         entityType: 'scheduleVersions',
         row,

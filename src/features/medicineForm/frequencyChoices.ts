@@ -17,7 +17,7 @@ const DAILY_TIMES = {
   4: ['08:00', '12:00', '16:00', '20:00'],
 };
 
-export type DailyDoseCount = keyof typeof DAILY_TIMES;
+type DailyDoseCount = keyof typeof DAILY_TIMES;
 
 const createDoseTime = (timeOfDay: TimeOfDay | null): DoseTimeValues => ({
   doseTimeId: createUuid(),
@@ -31,12 +31,6 @@ const listIntervalTimes = (
   range(0, HOURS_PER_DAY, intervalHours).map(hourCount =>
     addMinutes(firstDoseTime, hourCount * 60),
   );
-
-export const createIntervalDoseTimes = (
-  firstDoseTime: TimeOfDay,
-  intervalHours: number,
-): DoseTimeValues[] =>
-  listIntervalTimes(firstDoseTime, intervalHours).map(createDoseTime);
 
 /** Returns a dose time that differs from each of `doseTimes`. */
 export const createAdditionalDoseTime = (
@@ -57,7 +51,8 @@ const resizeDoseTimes = (
     ? doseTimes
     : DAILY_TIMES[doseCount].map(createDoseTime);
 
-/** Returns the values that change when a daily preset is chosen. */
+// Each `apply` function returns only the values that its choice changes.
+
 export const applyDailyPreset = (
   values: DosageValues,
   doseCount: DailyDoseCount,
@@ -66,7 +61,6 @@ export const applyDailyPreset = (
   doseTimes: resizeDoseTimes(values.doseTimes, doseCount),
 });
 
-/** Returns the values that change when a frequency other than a daily preset is chosen. */
 export const applyFrequency = (
   values: DosageValues,
   frequency: Frequency,
@@ -90,3 +84,33 @@ export const applyFrequency = (
     intervalHours: null,
   };
 };
+
+export const applyHourlyInterval = (
+  intervalHours: number | null,
+  firstDoseTime: TimeOfDay | null,
+): Partial<DosageValues> =>
+  intervalHours === null || firstDoseTime === null
+    ? {intervalHours, firstDoseTime}
+    : {
+        intervalHours,
+        firstDoseTime,
+        doseTimes: listIntervalTimes(firstDoseTime, intervalHours).map(
+          createDoseTime,
+        ),
+      };
+
+/** The pages of a taper and a course offer only the daily presets. */
+const keepDailyFrequency = ({frequency}: DosageValues): Frequency | null =>
+  frequency === 'daily' ? frequency : null;
+
+export const applyTaper = (values: DosageValues): Partial<DosageValues> => ({
+  frequency: keepDailyFrequency(values),
+  amountPattern: 'taper',
+});
+
+export const applyCourse = (values: DosageValues): Partial<DosageValues> => ({
+  frequency: keepDailyFrequency(values),
+  amountPattern:
+    values.amountPattern === 'taper' ? 'constant' : values.amountPattern,
+  endMode: values.endMode === 'none' ? 'dayCount' : values.endMode,
+});

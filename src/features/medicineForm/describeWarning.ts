@@ -1,10 +1,6 @@
 import {compact} from 'es-toolkit';
 import {i18n} from '../../shared/i18n';
-import type {
-  DateTimeFormatter,
-  LocalDate,
-  LocalTime,
-} from '../../shared/time';
+import type {DateTimeFormatter, LocalDate, LocalTime} from '../../shared/time';
 import {formatTimePhrase} from '../doses/formatMemberTime';
 import {formatList} from '../medicines/describeSchedule';
 import {formatDose} from '../medicines/formatDose';

@@ -1,0 +1,44 @@
+import {useDeferredValue, useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {suggestMedicineNames} from '../../../features/medicineNames/suggestMedicineNames';
+import {StyleSheet} from 'react-native';
+import {Button, Row, Text} from '../../../shared/ui';
+
+type NameSuggestionsProps = {text: string; onSelect: (name: string) => void};
+
+export const NameSuggestions = ({
+  text,
+  onSelect,
+}: NameSuggestionsProps): ReactNode => {
+  const {t} = useTranslation('medicineForm');
+  // A fuzzy search can take longer than a frame, and must not delay typing.
+  const deferredText = useDeferredValue(text);
+  const names = useMemo(
+    () =>
+      suggestMedicineNames(deferredText).filter(
+        name => name !== deferredText.trim(),
+      ),
+    [deferredText],
+  );
+  return (
+    names.length > 0 && (
+      <>
+        <Text color="textSecondary">{t('medicine.suggestions')}</Text>
+        <Row wraps>
+          {names.map(name => (
+            <Button
+              key={name}
+              variant="secondary"
+              size="compact"
+              label={name}
+              onPress={() => onSelect(name)}
+              style={styles.suggestion}
+            />
+          ))}
+        </Row>
+      </>
+    )
+  );
+};
+
+const styles = StyleSheet.create({suggestion: {maxWidth: '100%'}});

@@ -1,0 +1,64 @@
+import {compact} from 'es-toolkit';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  applyHourlyInterval,
+  INTERVAL_HOURS_OPTIONS,
+} from '../../../features/medicineForm/frequencyChoices';
+import {formatList} from '../../../features/medicines/describeSchedule';
+import {useDateTimeFormatter} from '../../../shared/store/hooks';
+import {Card, Field, PresetChips, Text, TimeField} from '../../../shared/ui';
+import {FormField} from '../fields/FormField';
+import type {FormPageProps} from '../formPageProps';
+
+export const EveryNHoursPage = ({
+  values,
+  setValues,
+}: FormPageProps): ReactNode => {
+  const {t} = useTranslation('medicineForm');
+  const {formatTime} = useDateTimeFormatter();
+  const {intervalHours, firstDoseTime, doseTimes} = values;
+  const times = compact(doseTimes.map(doseTime => doseTime.timeOfDay));
+  return (
+    <>
+      <Card>
+        <FormField name="intervalHours">
+          {({error}) => (
+            <Field label={t('days.intervalHours')} error={error}>
+              <PresetChips
+                presets={INTERVAL_HOURS_OPTIONS.map(count => ({
+                  label: t('hourCount', {count}),
+                  value: count,
+                }))}
+                value={intervalHours}
+                onChange={hourCount =>
+                  setValues(applyHourlyInterval(hourCount, firstDoseTime))
+                }
+              />
+            </Field>
+          )}
+        </FormField>
+      </Card>
+      <Card>
+        <FormField name="firstDoseTime">
+          {({value}) => (
+            <TimeField
+              label={t('days.firstDoseTime')}
+              value={value}
+              onChange={timeOfDay =>
+                setValues(applyHourlyInterval(intervalHours, timeOfDay))
+              }
+            />
+          )}
+        </FormField>
+        {intervalHours !== null && firstDoseTime !== null && (
+          <Text color="textSecondary">
+            {t('days.intervalTimes', {
+              times: formatList(times.map(formatTime)),
+            })}
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+};

@@ -1,0 +1,41 @@
+import {xor} from 'es-toolkit';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {formatWeekday} from '../../../features/medicineForm/formatWeekday';
+import {ISO_WEEKDAYS} from '../../../features/medicineForm/formValues';
+import {useDateTimeFormatter} from '../../../shared/store/hooks';
+import {Card, Chip, Field, Row} from '../../../shared/ui';
+import {FormField} from '../fields/FormField';
+import type {FormPageProps} from '../formPageProps';
+
+export const WeekdaysPage = ({values}: FormPageProps): ReactNode => {
+  const {t} = useTranslation('medicineForm');
+  const formatter = useDateTimeFormatter();
+  const isWeekly = values.frequency === 'weekly';
+  return (
+    <Card>
+      <FormField name="weekdays">
+        {({value, onChange, error}) => (
+          <Field
+            label={t(isWeekly ? 'days.weekly' : 'days.weekdays')}
+            error={error}
+          >
+            <Row wraps>
+              {ISO_WEEKDAYS.map(weekday => (
+                <Chip
+                  key={weekday}
+                  role={isWeekly ? 'radio' : 'checkbox'}
+                  label={formatWeekday(weekday, formatter)}
+                  isSelected={value.includes(weekday)}
+                  onPress={() =>
+                    onChange(isWeekly ? [weekday] : xor(value, [weekday]))
+                  }
+                />
+              ))}
+            </Row>
+          </Field>
+        )}
+      </FormField>
+    </Card>
+  );
+};

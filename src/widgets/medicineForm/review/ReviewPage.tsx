@@ -1,0 +1,53 @@
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {createReview} from '../../../features/medicineForm/review';
+import {selectNow} from '../../../shared/store/deviceSlice';
+import {useAppSelector} from '../../../shared/store/hooks';
+import {Card, ListCard} from '../../../shared/ui';
+import {StockCountField} from '../fields/StockCountField';
+import type {FormPageProps} from '../formPageProps';
+import {DateQuestionCard} from './DateQuestionCard';
+import {FirstReminderRows} from './FirstReminderRows';
+import {PlannedChangeCard} from './PlannedChangeCard';
+import {ReviewBanner} from './ReviewBanner';
+import {DosageRows, EndAndStockRows, LabelRows, StartRow} from './reviewRows';
+import {SummaryCard} from './SummaryCard';
+
+export const ReviewPage = (pageProps: FormPageProps): ReactNode => {
+  const {t} = useTranslation('medicineForm');
+  const {data, origin, values} = pageProps;
+  const now = useAppSelector(selectNow);
+  const review = useMemo(
+    () => createReview(origin, values, {data, now}),
+    [origin, values, data, now],
+  );
+  const props = {...pageProps, review};
+  // The rows that are most likely to need a change come first.
+  const isEdit = origin.kind === 'edit';
+  return (
+    <>
+      <ReviewBanner review={review} />
+      <SummaryCard {...props}>
+        {!isEdit && values.frequency !== 'asNeeded' && (
+          <FirstReminderRows {...props} />
+        )}
+        {isEdit ? <DosageRows {...props} /> : <EndAndStockRows {...props} />}
+      </SummaryCard>
+      <PlannedChangeCard {...props} />
+      <DateQuestionCard {...props} />
+      {review.needsStockCount && (
+        <Card>
+          <StockCountField
+            doseUnit={values.doseUnit}
+            hint={t('stock.recountHint')}
+          />
+        </Card>
+      )}
+      <ListCard>
+        <StartRow {...props} />
+        {isEdit ? <EndAndStockRows {...props} /> : <DosageRows {...props} />}
+        <LabelRows {...props} />
+      </ListCard>
+    </>
+  );
+};
