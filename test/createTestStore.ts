@@ -19,7 +19,14 @@ export type TestStoreOptions = AccountSeed & {
 /** Starts the app's store on whatever `services` has stored, as a restart does. */
 export const startStore = async (services: Services) => {
   const store = createStore(services);
-  await store.extra.persistence.loadState();
+  const {queryClient, persistence} = store.extra;
+  const {queries, mutations} = queryClient.getDefaultOptions();
+  // A garbage-collection timer would keep the test process alive.
+  queryClient.setDefaultOptions({
+    queries: {...queries, gcTime: Infinity},
+    mutations: {...mutations, gcTime: Infinity},
+  });
+  await persistence.loadState();
   return store;
 };
 

@@ -12,6 +12,8 @@ type AccountState = {
   pendingUserUpdate: UserUpdate | null;
   /** Stops sync and nothing else. */
   isSessionExpired: boolean;
+  /** Holds the answer until there is a user to record it on. */
+  isDisclaimerAccepted: boolean;
 };
 
 declare module '../../shared/store/types' {
@@ -24,12 +26,16 @@ const initialState: AccountState = {
   user: null,
   pendingUserUpdate: null,
   isSessionExpired: false,
+  isDisclaimerAccepted: false,
 };
 
 export const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
+    disclaimerAccepted: state => {
+      state.isDisclaimerAccepted = true;
+    },
     signedIn: (state, {payload}: PayloadAction<User>) => {
       state.user = {...payload, ...state.pendingUserUpdate};
       state.isSessionExpired = false;
@@ -59,8 +65,13 @@ export const accountSlice = createSlice({
   },
 });
 
-export const {signedIn, userUpdated, userReceived, sessionExpired} =
-  accountSlice.actions;
+export const {
+  disclaimerAccepted,
+  signedIn,
+  userUpdated,
+  userReceived,
+  sessionExpired,
+} = accountSlice.actions;
 
 export const selectUser = (state: RootState): User | null => state.account.user;
 
@@ -72,3 +83,6 @@ export const selectIsSessionExpired = (state: RootState): boolean =>
 
 export const selectTextSize = (state: RootState): User['textSize'] =>
   state.account.user?.textSize ?? 'large';
+
+export const selectIsDisclaimerAccepted = (state: RootState): boolean =>
+  state.account.isDisclaimerAccepted;

@@ -2,8 +2,8 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Button, EmptyState, Screen} from '../../shared/ui';
+import {View} from 'react-native';
+import {Button, EmptyState, layoutStyles, Screen} from '../../shared/ui';
 
 type FailureScreenProps = {
   cause: 'startupFailed' | 'crash';
@@ -17,7 +17,7 @@ export const FailureScreen = ({
   const {t} = useTranslation();
   return (
     <Screen>
-      <View style={styles.content}>
+      <View style={layoutStyles.centered}>
         <EmptyState
           icon={LifeBuoy}
           color="peach"
@@ -34,7 +34,3 @@ export const FailureScreen = ({
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  content: {flexGrow: 1, justifyContent: 'center'},
-});

@@ -7,4 +7,5 @@ export const layoutStyles = StyleSheet.create({
   /** Shares a wrapping row, and takes a whole line when its content needs one. */
   grow: {flexGrow: 1, maxWidth: '100%'},
   stack: {gap: spacing.gap},
+  centered: {flexGrow: 1, justifyContent: 'center', paddingTop: spacing.card},
 });

@@ -1,0 +1,42 @@
+import {commitAction} from '../../shared/store/commitAction';
+import type {AppThunk, RootState} from '../../shared/store/types';
+import {selectUserId, userUpdated} from '../account/accountSlice';
+import {selectMemberDataById} from '../entities/selectors';
+import {addMember} from '../members/addMember';
+import {isOwnMember} from '../members/memberIdentity';
+import {selectMembers} from '../members/selectors';
+import {selectHasCompletedFirstSync} from '../sync/selectors';
+
+export type OnboardingStage = 'restore' | 'ownName' | 'complete';
+
+export const selectOnboardingStage = (state: RootState): OnboardingStage => {
+  if (!selectHasCompletedFirstSync(state)) {
+    return 'restore';
+  }
+  const userId = selectUserId(state);
+  return selectMembers(state).some(member => isOwnMember(member, userId))
+    ? 'complete'
+    : 'ownName';
+};
+
+export const createOwnMember =
+  (name: string): AppThunk =>
+  async (dispatch, _getState, {services}) => {
+    await dispatch(commitAction(userUpdated({displayName: name})));
+    await dispatch(
+      addMember({
+        name,
+        relation: 'self',
+        timeZone: services.deviceLocale.getTimeZone(),
+        birthYear: null,
+        allergies: null,
+        conditions: null,
+        emergencyContact: null,
+      }),
+    );
+  };
+
+export const selectHasMedicines = (state: RootState): boolean =>
+  Object.values(selectMemberDataById(state)).some(
+    data => Object.keys(data.medicines).length > 0,
+  );
