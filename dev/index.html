@@ -2,14 +2,14 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Dosefolio preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./fonts.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
   </head>
   <body>
-    <iframe
-      title="Dosefolio"
-      src="./phone.html"
-      width="390"
-      height="844"
-    ></iframe>
+    <iframe title="Dosefolio" src="./phone.html"></iframe>
+    <script type="module" src="./panel/main.tsx"></script>
   </body>
 </html>

@@ -1,7 +1,10 @@
 import {CommonActions} from '@react-navigation/native';
 import {navigationRef} from '../src/app/navigation/RootStack';
 import type {AppStore} from '../src/app/store/createStore';
+import {handleNotificationEvent} from '../src/features/reminders/handleNotificationEvent';
+import type {NotificationAction} from '../src/shared/services/ReminderScheduler';
 import {refreshDeviceState} from '../src/shared/store/deviceSlice';
+import {appForegrounded} from '../src/shared/store/lifecycleActions';
 import {seedAccount, type AccountSeed} from '../test/seedAccount';
 import {browserServices} from './services/browserServices';
 
@@ -9,7 +12,11 @@ import {browserServices} from './services/browserServices';
 export type PhoneControls = {
   store: AppStore;
   services: typeof browserServices;
-  setTime: (time: number) => void;
+  /** Also fires the notifications that are due by `time`. */
+  setTime: (time: number) => Promise<void>;
+  pressNotification: (id: string, action?: NotificationAction) => Promise<void>;
+  /** Makes the app read the permissions again, as a return from the phone's settings does. */
+  returnToApp: () => void;
   seedAccount: (seed: AccountSeed) => Promise<void>;
   openRoute: (name: string, params?: object) => void;
 };
@@ -20,13 +27,21 @@ declare global {
   }
 }
 
+const {clock, reminderScheduler} = browserServices;
+
 export const createPhoneControls = (store: AppStore): PhoneControls => ({
   store,
   services: browserServices,
-  setTime: time => {
-    browserServices.clock.setTime(time);
+  setTime: async time => {
+    clock.setTime(time);
+    await reminderScheduler.deliverDueRequests();
     store.dispatch(refreshDeviceState());
   },
+  pressNotification: (id, action) =>
+    store.dispatch(
+      handleNotificationEvent(reminderScheduler.pressNotification(id, action)),
+    ),
+  returnToApp: () => store.dispatch(appForegrounded()),
   seedAccount: seed => seedAccount(store, seed),
   openRoute: (name, params) =>
     navigationRef.dispatch(CommonActions.navigate(name, params)),

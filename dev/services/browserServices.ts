@@ -1,6 +1,7 @@
 import type {ApiTransport} from '../../src/shared/services/ApiTransport';
 import {FakeNetworkMonitor} from '../../test/fakes/FakeNetworkMonitor';
 import {FakeReminderScheduler} from '../../test/fakes/FakeReminderScheduler';
+import {DEV_API_URL} from '../fetchSentCodes';
 import {AdjustableClock} from './AdjustableClock';
 import {BrowserDeviceLocale} from './BrowserDeviceLocale';
 import {browserKeyValueStorage, browserTokenStorage} from './browserStorage';
@@ -18,7 +19,7 @@ networkMonitor.subscribe(isOnline =>
 );
 
 const apiTransport: ApiTransport = {
-  baseUrl: import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:8000',
+  baseUrl: import.meta.env.VITE_API_URL ?? DEV_API_URL,
   sendRequest: request =>
     networkMonitor.isOnline
       ? fetch(request)

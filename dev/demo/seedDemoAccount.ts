@@ -1,0 +1,72 @@
+// Creates the demo account on the development server unless it exists.
+
+import {hostTimeZone} from '../hostLocale';
+import {chunk, retry} from 'es-toolkit';
+import createClient, {type Client} from 'openapi-fetch';
+import {v4 as createUuid} from 'uuid';
+import {getResponseData, throwOnError} from '../../src/shared/api/errors';
+import type {paths} from '../../src/shared/api/schema';
+import {DEV_API_URL, fetchLatestCode} from '../fetchSentCodes';
+import {createDemoHousehold, type DemoMember} from './createDemoHousehold';
+import {DEMO_EMAIL} from './demoAccount';
+
+const MUTATIONS_PER_PUSH = 100;
+
+const signIn = async (): Promise<Client<paths>> => {
+  const client = createClient<paths>({baseUrl: DEV_API_URL});
+  const contact = {channel: 'email', destination: DEMO_EMAIL} as const;
+  // The server starts at the same time as this script.
+  await retry(() => client.POST('/auth/code/request', {body: contact}), {
+    retries: 120,
+    delay: 500,
+  });
+  const body = {
+    ...contact,
+    code: await fetchLatestCode(DEV_API_URL, DEMO_EMAIL),
+  };
+  const {tokens} = getResponseData(
+    await client.POST('/auth/code/verify', {body}),
+  );
+  return createClient<paths>({
+    baseUrl: DEV_API_URL,
+    headers: {Authorization: `Bearer ${tokens.accessToken}`},
+  });
+};
+
+const pushMember = async (
+  client: Client<paths>,
+  {member, mutations}: DemoMember,
+): Promise<void> => {
+  const params = {path: {memberId: createUuid()}};
+  throwOnError(await client.PUT('/members/{memberId}', {params, body: member}));
+  for (const batch of chunk(mutations, MUTATIONS_PER_PUSH)) {
+    throwOnError(
+      await client.PUT('/members/{memberId}/changes', {
+        params,
+        body: {mutations: batch},
+      }),
+    );
+  }
+};
+
+const seedDemoAccount = async (): Promise<void> => {
+  const client = await signIn();
+  const {members} = getResponseData(await client.GET('/members'));
+  if (members.length === 0) {
+    throwOnError(
+      await client.PATCH('/users/me', {body: {displayName: 'Margaret'}}),
+    );
+    for (const member of createDemoHousehold(
+      new Date().toISOString(),
+      hostTimeZone,
+    )) {
+      await pushMember(client, member);
+    }
+  }
+  console.log(
+    `\nOpen http://127.0.0.1:5183 and sign in with the e-mail ${DEMO_EMAIL}.\n` +
+      'The code appears beside the phone. Any other contact starts an empty account.\n',
+  );
+};
+
+seedDemoAccount();
