@@ -6,6 +6,7 @@ import type {NotificationAction} from '../src/shared/services/ReminderScheduler'
 import {refreshDeviceState} from '../src/shared/store/deviceSlice';
 import {appForegrounded} from '../src/shared/store/lifecycleActions';
 import {seedAccount, type AccountSeed} from '../test/seedAccount';
+import {attachSamplePages} from './files/attachSamplePages';
 import {browserServices} from './services/browserServices';
 
 /** What the preview panel and the end-to-end tests can do to the simulated phone. */
@@ -18,6 +19,7 @@ export type PhoneControls = {
   /** Makes the app read the permissions again, as a return from the phone's settings does. */
   returnToApp: () => void;
   seedAccount: (seed: AccountSeed) => Promise<void>;
+  attachSamplePages: () => Promise<void>;
   openRoute: (name: string, params?: object) => void;
 };
 
@@ -43,6 +45,7 @@ export const createPhoneControls = (store: AppStore): PhoneControls => ({
     ),
   returnToApp: () => store.dispatch(appForegrounded()),
   seedAccount: seed => seedAccount(store, seed),
+  attachSamplePages: () => attachSamplePages(store),
   openRoute: (name, params) =>
     navigationRef.dispatch(CommonActions.navigate(name, params)),
 });

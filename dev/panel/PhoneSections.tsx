@@ -33,7 +33,7 @@ export const PhoneSections = (): ReactNode => {
     return null;
   }
   const {controls, nextRequest, notifications} = phoneState;
-  const {clock, networkMonitor, reminderScheduler} = controls.services;
+  const {camera, clock, networkMonitor, reminderScheduler} = controls.services;
 
   const renderCheckbox = (
     label: string,
@@ -91,6 +91,13 @@ export const PhoneSections = (): ReactNode => {
           isAllowed => {
             reminderScheduler.permissions.notifications = isAllowed;
             reminderScheduler.isPromptAccepted = isAllowed;
+          },
+        )}
+        {renderCheckbox(
+          'Camera allowed',
+          camera.state === 'ready',
+          isAllowed => {
+            camera.state = isAllowed ? 'ready' : 'denied';
           },
         )}
       </section>

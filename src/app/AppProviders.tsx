@@ -1,12 +1,13 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import {selectTextSize} from '../features/account/accountSlice';
 import {ServicesContext} from '../shared/services/Services';
 import {useAppSelector} from '../shared/store/hooks';
-import {TextScaleContext, textScales} from '../shared/theme';
+import {colors, TextScaleContext, textScales} from '../shared/theme';
 import {ConfirmationProvider, ToastProvider} from '../shared/ui';
 import type {AppStore} from './store/createStore';
 
@@ -22,7 +23,7 @@ export const AppProviders = ({
   store,
   children,
 }: AppProvidersProps): ReactNode => (
-  <GestureHandlerRootView>
+  <GestureHandlerRootView style={styles.root}>
     <SafeAreaProvider>
       <ServicesContext value={store.extra.services}>
         <StoreProvider store={store}>
@@ -38,3 +39,8 @@ export const AppProviders = ({
     </SafeAreaProvider>
   </GestureHandlerRootView>
 );
+
+const styles = StyleSheet.create({
+  // Opaque, because the native launch screen stays behind the root view.
+  root: {flex: 1, backgroundColor: colors.background},
+});
