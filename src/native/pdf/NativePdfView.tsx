@@ -4,13 +4,14 @@ import {Platform, StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
 import type {PdfViewProps} from '../../shared/services/PdfView';
 import {colors} from '../../shared/theme';
+import {convertToFileUri, convertToPath} from '../files/filePaths';
 import {useViewerConnection, type ChunkReader} from './useViewerConnection';
 
 const VIEWER_PATH = '/pdf-viewer/index.html';
 const ASSET_DIRECTORY =
   Platform.OS === 'ios' ? MainBundlePath : '/android_asset';
 const VIEWER_SOURCE = {
-  uri: encodeURI(`file://${ASSET_DIRECTORY}${VIEWER_PATH}`),
+  uri: convertToFileUri(`${ASSET_DIRECTORY}${VIEWER_PATH}`),
 };
 // WebView passes a URL outside this list to the system browser instead of blocking it.
 const ALL_ORIGINS = ['*'];
@@ -18,9 +19,10 @@ const ALL_ORIGINS = ['*'];
 const CHUNK_BYTES = 512 * 1024;
 
 const readFileChunks: ChunkReader = async (uri, onChunk) => {
-  const {size} = await stat(uri);
+  const path = convertToPath(uri);
+  const {size} = await stat(path);
   for (let offset = 0; offset < size; offset += CHUNK_BYTES) {
-    onChunk(await read(uri, CHUNK_BYTES, offset, 'base64'));
+    onChunk(await read(path, CHUNK_BYTES, offset, 'base64'));
   }
 };
 
