@@ -1,3 +1,7 @@
+import {
+  createDemoHousehold,
+  PARENT_MEMBER_ID,
+} from '../../dev/demo/createDemoHousehold';
 import {MEMBER_ID} from '../../test/factories/accounts';
 import {
   createMedicineMutations,
@@ -6,7 +10,6 @@ import {
 import {expect, test} from '../fixtures';
 import type {Phone} from '../Phone';
 
-const PARENT_ID = '33333333-3333-4333-8333-333333333333';
 const MEDICINE_ID = '44444444-4444-4444-8444-444444444444';
 const LONG_MEMBER_NAME = 'Bartholomew Montgomery-Featherstonehaugh';
 
@@ -14,10 +17,10 @@ const openAddForm = async (phone: Phone, memberName = 'Dad') => {
   await phone.launchSeeded({
     members: [
       {},
-      {member: {id: PARENT_ID, name: memberName, relation: 'parent'}},
+      {member: {id: PARENT_MEMBER_ID, name: memberName, relation: 'parent'}},
     ],
   });
-  await phone.openRoute('MedicineForm', {memberId: PARENT_ID});
+  await phone.openRoute('MedicineForm', {memberId: PARENT_MEMBER_ID});
 };
 
 const launchWithMetformin = (phone: Phone, version = {}) =>
@@ -210,4 +213,25 @@ test('a finished course', async ({phone}) => {
   await launchWithMetformin(phone, {endDate: '2027-02-02'});
   await openEditForm(phone);
   await captureWhenShown(phone, 'starts this medicine again', 'restart');
+});
+
+test('medicines from a scanned prescription', async ({phone}) => {
+  await phone.launchSeeded({members: createDemoHousehold()});
+  await phone.openRoute('Scan', {memberId: MEMBER_ID});
+  await phone.pressControl('Take the photo');
+  await phone.pressControl('Done');
+  await captureWhenShown(
+    phone,
+    'Add medicines from this prescription',
+    'from-prescription',
+  );
+  await submitName(phone, 'Loperamide', 'Capsule');
+  await phone.pressControl('Only when needed', 'radio');
+  await captureWhenShown(phone, 'How much?', 'as-needed');
+  await chooseAndContinue(phone, '1');
+  await phone.pressControl('Change: Prescription');
+  await captureWhenShown(phone, 'Which prescription', 'prescription');
+  await phone.pressControl('Done');
+  await phone.pressControl('Save for me');
+  await captureWhenShown(phone, 'Add another medicine', 'saved');
 });

@@ -1,7 +1,6 @@
 import {compact, isEqual, pick, sumBy, uniqWith} from 'es-toolkit';
 import {
   buildLocalDateTime,
-  MINUTE_MS,
   splitLocalDateTime,
   type LocalTime,
 } from '../../shared/time';
@@ -25,7 +24,7 @@ export type DoseAmount = Pick<
 
 export type ChangeWarning =
   | {kind: 'droppedDose'; dose: LocalTime}
-  | {kind: 'shorterGap'; gapMinutes: number; usualGapMinutes: number}
+  | {kind: 'shorterGap'; gapMs: number; usualGapMs: number}
   | {kind: 'mixedTotal'; totals: DoseAmount[]};
 
 export type Assessment = {
@@ -38,12 +37,12 @@ export type Assessment = {
 /** A medicine's doses around `effectiveFrom`, with or without the edit. */
 type Outcome = {todayDoses: DoseOccurrence[]; nextDose: DoseOccurrence | null};
 
-/** Counts wall-clock minutes, so that both gaps of a comparison ignore daylight saving. */
-const countMinutesBetween = (start: LocalTime, end: LocalTime): number =>
+/** Measures wall-clock time, so that both gaps of a comparison ignore daylight saving. */
+const measureGapMs = (start: LocalTime, end: LocalTime): number =>
   Math.abs(
     Date.parse(`${buildLocalDateTime(end)}Z`) -
       Date.parse(`${buildLocalDateTime(start)}Z`),
-  ) / MINUTE_MS;
+  );
 
 /** Returns one total per strength and unit. */
 const sumAmounts = (amounts: DoseAmount[]): DoseAmount[] => {
@@ -83,11 +82,9 @@ const findShorterGap = (
   if (!lastDose || !before.nextDose || !after.nextDose) {
     return null;
   }
-  const gapMinutes = countMinutesBetween(lastDose, after.nextDose);
-  const usualGapMinutes = countMinutesBetween(lastDose, before.nextDose);
-  return gapMinutes < usualGapMinutes
-    ? {kind: 'shorterGap', gapMinutes, usualGapMinutes}
-    : null;
+  const gapMs = measureGapMs(lastDose, after.nextDose);
+  const usualGapMs = measureGapMs(lastDose, before.nextDose);
+  return gapMs < usualGapMs ? {kind: 'shorterGap', gapMs, usualGapMs} : null;
 };
 
 const findMixedTotal = (

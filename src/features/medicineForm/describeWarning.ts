@@ -4,11 +4,10 @@ import type {DateTimeFormatter, LocalDate, LocalTime} from '../../shared/time';
 import {formatTimePhrase} from '../doses/formatMemberTime';
 import {formatList} from '../medicines/describeSchedule';
 import {formatDose} from '../medicines/formatDose';
+import {formatDuration} from '../reminders/formatDuration';
 import type {ChangeWarning, DoseAmount} from './assessDraft';
 
 const t = i18n.getFixedT(null, 'medicineForm');
-
-const MAX_HOURS_WITHOUT_DAYS = 47;
 
 /** "today at 8:00 PM" or "on 3 February at 8:00 AM". */
 export const formatDoseTime = (
@@ -19,20 +18,6 @@ export const formatDoseTime = (
   localTime.localDate === today
     ? t('todayAt', {time: formatter.formatTime(localTime.timeOfDay)})
     : formatTimePhrase(localTime, today, formatter);
-
-/** "1 hour", "22 hours 30 minutes" or "6 days". */
-const formatGap = (minuteCount: number): string => {
-  const hourCount = Math.floor(minuteCount / 60);
-  const days =
-    hourCount > MAX_HOURS_WITHOUT_DAYS ? Math.floor(hourCount / 24) : 0;
-  const hours = hourCount - days * 24;
-  const minutes = minuteCount % 60;
-  return compact([
-    days && i18n.t('dosage:dayCount', {count: days}),
-    hours && t('hourCount', {count: hours}),
-    minutes && t('minuteCount', {count: minutes}),
-  ]).join(' ');
-};
 
 const formatAmount = ({doseQty, doseUnit, strength}: DoseAmount): string => {
   const amount = formatDose(doseQty, doseUnit);
@@ -51,8 +36,8 @@ export const describeWarning = (
       });
     case 'shorterGap':
       return t('warnings.shorterGap', {
-        gap: formatGap(warning.gapMinutes),
-        usualGap: formatGap(warning.usualGapMinutes),
+        gap: formatDuration(warning.gapMs),
+        usualGap: formatDuration(warning.usualGapMs),
       });
     case 'mixedTotal':
       return t('warnings.mixedTotal', {

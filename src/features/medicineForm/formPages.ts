@@ -21,7 +21,8 @@ export type FormPage =
   | 'end'
   | 'stock'
   | 'directions'
-  | 'color';
+  | 'color'
+  | 'prescription';
 
 type PageDefinition = {
   stepNumber: number;
@@ -60,6 +61,7 @@ export const PAGE_DEFINITIONS: Record<FormPage, PageDefinition> = {
   stock: {stepNumber: 4, fieldNames: ['stockQuantity', 'refillThreshold']},
   directions: {stepNumber: 4, fieldNames: ['instructions']},
   color: {stepNumber: 4, fieldNames: []},
+  prescription: {stepNumber: 4, fieldNames: []},
 };
 
 export const VALIDATED_FIELD_NAMES = uniq(

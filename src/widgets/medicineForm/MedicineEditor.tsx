@@ -10,6 +10,7 @@ import {PAGE_DEFINITIONS} from '../../features/medicineForm/formPages';
 import {useLeaveConfirmation} from '../../shared/ui';
 import {useMemberTime} from '../doses/useMemberTime';
 import {useMemberLabels} from '../members/useMemberLabels';
+import {PrescriptionPhotoButton} from '../pages/PrescriptionPhotoButton';
 import {FormLayout} from './FormLayout';
 import type {FormPageProps} from './formPageProps';
 import {NextButton, type OpenExistingMedicine} from './NextButton';
@@ -114,6 +115,9 @@ export const MedicineEditor = ({
           )
         }
       >
+        {recordId && (
+          <PrescriptionPhotoButton data={data} recordId={recordId} />
+        )}
         <PageContent {...pageProps} />
       </FormLayout>
     </FormProvider>

@@ -36,6 +36,13 @@ export const NextButton = ({
   const now = useAppSelector(selectNow);
   const [match, setMatch] = useState<SameNameMedicine | null>(null);
 
+  // Set while "Add a different strength" waits for the strength, so that it is not asked twice.
+  const [answeredMedicineId, setAnsweredMedicineId] = useState<string>();
+  const hasStrength = values.strength.trim() !== '';
+
+  const isAnswered = ({medicine, hasSameStrength}: SameNameMedicine) =>
+    medicine.id === answeredMedicineId && hasStrength && !hasSameStrength;
+
   const submitPage = async () => {
     if (!(await pages.validatePage())) {
       return;
@@ -44,12 +51,15 @@ export const NextButton = ({
       pages.page === 'medicine' && origin.kind === 'add'
         ? findSameNameMedicine(data, values, now)
         : null;
-    return sameNameMedicine ? setMatch(sameNameMedicine) : pages.openNextPage();
+    return sameNameMedicine && !isAnswered(sameNameMedicine)
+      ? setMatch(sameNameMedicine)
+      : pages.openNextPage();
   };
 
   const addBesideExisting = () => {
     setMatch(null);
-    if (!match?.hasSameStrength && values.strength.trim() === '') {
+    if (!match?.hasSameStrength && !hasStrength) {
+      setAnsweredMedicineId(match?.medicine.id);
       setError('strength', {message: t('medicineForm:errors.strength')});
     } else {
       pages.openNextPage();

@@ -10,7 +10,7 @@ import {
   DOSE_UNITS_BY_FORM,
   formatUnitLabel,
 } from '../../../features/medicineForm/doseUnits';
-import {formatWeekday} from '../../../features/medicineForm/formatWeekday';
+import {formatWeekday} from '../../../features/medicines/describeSchedule';
 import type {MealRelation} from '../../../shared/api/types';
 import {useDateTimeFormatter} from '../../../shared/store/hooks';
 import {Card, Field, PresetChips} from '../../../shared/ui';

@@ -1,7 +1,7 @@
 import {xor} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatWeekday} from '../../../features/medicineForm/formatWeekday';
+import {formatWeekday} from '../../../features/medicines/describeSchedule';
 import {ISO_WEEKDAYS} from '../../../features/medicineForm/formValues';
 import {useDateTimeFormatter} from '../../../shared/store/hooks';
 import {Card, Chip, Field, Row} from '../../../shared/ui';

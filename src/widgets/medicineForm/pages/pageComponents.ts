@@ -12,6 +12,7 @@ import {EveryNHoursPage} from './EveryNHoursPage';
 import {FrequencyPage} from './FrequencyPage';
 import {MedicinePage} from './MedicinePage';
 import {OtherFrequencyPage} from './OtherFrequencyPage';
+import {PrescriptionPage} from './PrescriptionPage';
 import {
   CoursePage,
   CyclicPage,
@@ -40,4 +41,5 @@ export const pageComponents: Record<FormPage, ComponentType<FormPageProps>> = {
   stock: StockPage,
   directions: DirectionsPage,
   color: ColorPage,
+  prescription: PrescriptionPage,
 };

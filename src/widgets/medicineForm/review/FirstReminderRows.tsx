@@ -26,7 +26,7 @@ export const FirstReminderRows = ({
         formatDoseTime(firstDose, today, formatter),
         getZoneNote(firstDose),
       ]).join(' ')
-    : t('review.noReminder');
+    : t('review.none');
   return (
     <DividedList>
       <View>

@@ -82,8 +82,13 @@ export const EndAndStockRows = ({
   );
 };
 
-export const LabelRows = ({values, openPage}: ReviewCardProps): ReactNode => {
+export const LabelRows = ({
+  data,
+  values,
+  openPage,
+}: ReviewCardProps): ReactNode => {
   const {t} = useTranslation('medicineForm');
+  const record = values.recordId ? data.records[values.recordId] : undefined;
   return (
     <DividedList>
       <DetailRow
@@ -93,13 +98,18 @@ export const LabelRows = ({values, openPage}: ReviewCardProps): ReactNode => {
       />
       <DetailRow
         label={t('review.directions')}
-        value={normalizeText(values.instructions) || t('review.noDirections')}
+        value={normalizeText(values.instructions) || t('review.none')}
         onChange={() => openPage('directions')}
       />
       <DetailRow
         label={t('review.color')}
         value={t(`colors.${values.color}`)}
         onChange={() => openPage('color')}
+      />
+      <DetailRow
+        label={t('review.prescription')}
+        value={record?.title ?? t('review.none')}
+        onChange={() => openPage('prescription')}
       />
     </DividedList>
   );
