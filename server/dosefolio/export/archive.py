@@ -45,7 +45,8 @@ def stream_archive(session: Session, storage: PageStorage, member: MemberModel) 
 
 
 def _create_entry(path: str, size_bytes: int, chunks: Iterable[bytes]) -> MemberFile:
-    return path, datetime.now(UTC), S_IFREG | 0o600, ZIP_AUTO(size_bytes, level=1), chunks
+    # Level 0 skips compression: pages are most of the archive and are already compressed.
+    return path, datetime.now(UTC), S_IFREG | 0o600, ZIP_AUTO(size_bytes, level=0), chunks
 
 
 def _render_profile(member: MemberModel) -> bytes:

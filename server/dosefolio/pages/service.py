@@ -17,7 +17,8 @@ from dosefolio.records.models import RecordPageModel
 from dosefolio.records.schemas import MAX_PAGE_BYTES, PageMimeType
 from dosefolio.settings import Settings
 
-SIGNATURE_BYTES = 8192
+HEADER_BYTES = 1024
+PDF_SIGNATURE = b"%PDF-"
 
 
 @dataclass(frozen=True)
@@ -91,8 +92,13 @@ def _measure_size(file: BinaryIO) -> int:
 
 def _detect_mime_type(file: BinaryIO) -> PageMimeType:
     file.seek(0)
+    header = file.read(HEADER_BYTES)
+    mime_type = filetype.guess_mime(header)
+    # PDF readers accept leading bytes before the signature, and some web portals emit them.
+    if mime_type is None and PDF_SIGNATURE in header:
+        return PageMimeType.PDF
     try:
-        return PageMimeType(filetype.guess_mime(file.read(SIGNATURE_BYTES)))
+        return PageMimeType(mime_type)
     except ValueError:
         message = "The content of file is not JPEG, PNG or PDF."
         raise ApiError(ErrorCode.UNSUPPORTED_FILE_TYPE, message) from None

@@ -38,26 +38,21 @@ def _select_changes(
         for name, field in schema.model_fields.items()
         for argument in (literal_column(f"'{field.alias}'", Text), table.c[name])
     ]
-    return (
-        select(
-            literal_column(f"'{list_name}'", Text).label("list_name"),
-            table.c.version,
-            func.json_build_object(*keys_and_columns, type_=JSON).label("content"),
-        )
-        .where(table.c.member_id == bindparam("member_id"), table.c.version > bindparam("since"))
-        .order_by(table.c.version)
-        .limit(MAX_CHANGES_PER_PAGE)
+    return select(
+        literal_column(f"'{list_name}'", Text),
+        table.c.version,
+        func.json_build_object(*keys_and_columns, type_=JSON),
+    ).where(
+        table.c.member_id == bindparam("member_id"),
+        table.c.version > bindparam("since"),
+        table.c.version <= bindparam("until"),
     )
 
 
-SELECT_CHANGES = (
-    union_all(
-        *(_select_changes(name, entity.table, entity.schema) for name, entity in ENTITIES.items()),
-        _select_changes(DELETIONS, TombstoneModel.__table__, Deletion),
-    )
-    .order_by("version")
-    .limit(MAX_CHANGES_PER_PAGE)
-)
+SELECT_CHANGES = union_all(
+    *(_select_changes(name, entity.table, entity.schema) for name, entity in ENTITIES.items()),
+    _select_changes(DELETIONS, TombstoneModel.__table__, Deletion),
+).order_by("version")
 
 
 @dataclass(frozen=True)
@@ -68,9 +63,11 @@ class RenderedChangesPage:
 
 def render_changes_page(session: Session, member: Member, since: int) -> RenderedChangesPage:
     """Return the JSON of a ChangesPage. `member` must come from the snapshot of `session`."""
-    parameters = {"member_id": member.id, "since": since}
+    # A version belongs to at most one row, so a version range bounds the page. With LIMIT
+    # instead, outdated statistics make the planner sort all remaining rows for every page.
+    version = min(since + MAX_CHANGES_PER_PAGE, member.version)
+    parameters = {"member_id": member.id, "since": since, "until": version}
     changes = session.connection().execute(SELECT_CHANGES, parameters).all()
-    version = changes[-1].version if len(changes) == MAX_CHANGES_PER_PAGE else member.version
 
     lists: dict[str, list[object]] = {name: [] for name in (*ENTITIES, DELETIONS)}
     for list_name, _, content in changes:

@@ -89,9 +89,11 @@ class MutationWriter:
         return None
 
     def _apply_member_update(self, fields: MemberFields) -> RejectionReason | None:
-        is_other_relation = fields.relation not in (MISSING, Relation.SELF)
-        if is_other_relation and is_only_self_member(self.session, self.member):
-            return RejectionReason.INVALID
+        if fields.relation not in (MISSING, self.member.relation):
+            if is_only_self_member(self.session, self.member):
+                return RejectionReason.INVALID
+            if fields.relation is Relation.SELF and self.user_id != self.member.owner_user_id:
+                return RejectionReason.OWNER_ONLY
         self.member.assign_fields(fields)
         self.member.increment_version()
         return None

@@ -63,6 +63,12 @@ def test_only_the_owner_deletes_a_record(relative, member_id, rows):
     assert relative.push_mutations(member_id, mutation) == ["owner_only"]
 
 
+def test_only_the_owner_makes_the_member_the_owners_own(relative, member_id):
+    mutation = build_member_update(relation="self")
+
+    assert relative.push_mutations(member_id, mutation) == ["owner_only"]
+
+
 def test_only_the_owner_deletes_the_member(relative, member_id):
     response = relative.send_request("DELETE", f"/members/{member_id}")
 

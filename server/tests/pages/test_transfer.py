@@ -24,8 +24,13 @@ def download_page(account, storage_key):
 
 @pytest.mark.parametrize(
     ("content", "mime_type"),
-    [(JPEG_BYTES, "image/jpeg"), (PNG_BYTES, "image/png"), (PDF_BYTES, "application/pdf")],
-    ids=["jpeg", "png", "pdf"],
+    [
+        (JPEG_BYTES, "image/jpeg"),
+        (PNG_BYTES, "image/png"),
+        (PDF_BYTES, "application/pdf"),
+        (b"\r\n" + PDF_BYTES, "application/pdf"),
+    ],
+    ids=["jpeg", "png", "pdf", "pdf after a blank line"],
 )
 def test_type_comes_from_the_content(owner, member_id, page, content, mime_type):
     response = download_page(owner, owner.upload_page(member_id, page, content))

@@ -43,7 +43,7 @@ def test_returns_only_rows_after_the_cursor(owner, member_id, rows):
     assert (page["version"], page["hasMore"]) == (10, False)
 
 
-def test_pages_hold_1000_changes_across_entity_types(owner, member_id, rows):
+def test_page_spans_1000_versions_across_entity_types(owner, member_id, rows):
     answer_ids = [rows["doseEvents"]["id"]]
     for _ in range(10):
         answer_ids += push_answers(owner, member_id, rows["medicines"], 100)
@@ -51,7 +51,8 @@ def test_pages_hold_1000_changes_across_entity_types(owner, member_id, rows):
     first_page = owner.pull_changes(member_id)
     second_page = owner.pull_changes(member_id, since=first_page["version"])
 
-    assert sum(map(len, first_page["rows"].values())) == 1000
+    assert (first_page["version"], second_page["version"]) == (1000, 1008)
+    assert len(list_answer_ids(second_page)) == 8
     assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
     assert list_answer_ids(first_page) + list_answer_ids(second_page) == answer_ids
 
@@ -99,3 +100,17 @@ def test_invalid_cursor_is_refused(owner, member_id, since):
     response = owner.send_request("GET", f"/members/{member_id}/changes?since={since}")
 
     assert read_error(response) == (422, "invalid_request")
+
+
+def test_cursor_advances_over_deleted_rows(owner, member_id):
+    medicine = build_medicine()
+    owner.push_mutations(member_id, build_create("medicines", medicine))
+    for _ in range(10):
+        push_answers(owner, member_id, medicine, 100)
+    owner.push_mutations(member_id, build_delete("medicines", medicine))
+
+    first_page = owner.pull_changes(member_id)
+    second_page = owner.pull_changes(member_id, since=first_page["version"])
+
+    assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
+    assert second_page["deletions"] == [{"entityType": "medicines", "id": medicine["id"]}]
