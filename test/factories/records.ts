@@ -7,7 +7,7 @@ import type {
 } from '../../src/shared/api/types';
 import {JPEG_BYTES} from './fileContents';
 
-export const RECORD_ID = '55555555-5555-4555-8555-555555555555';
+export const RECORD_ID = '88888888-8888-4888-8888-888888888888';
 
 const CREATED_AT = Date.parse('2027-01-08T09:00Z');
 

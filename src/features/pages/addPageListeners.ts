@@ -30,11 +30,13 @@ const addQueueListener = <Item>(
   startListening: StartListening,
   selectNextItem: (state: RootState) => Item | undefined,
   processItem: (item: Item) => AppThunk,
-) =>
+) => {
+  let isProcessing = false;
   startListening({
-    predicate: (_action, state) => selectNextItem(state) !== undefined,
-    effect: async (_action, {dispatch, getState, subscribe, unsubscribe}) => {
-      unsubscribe();
+    predicate: (_action, state) =>
+      !isProcessing && selectNextItem(state) !== undefined,
+    effect: async (_action, {dispatch, getState}) => {
+      isProcessing = true;
       try {
         // A commit dispatches its actions one by one; this waits for the last of them.
         await Promise.resolve();
@@ -44,10 +46,11 @@ const addQueueListener = <Item>(
           item = selectNextItem(getState());
         }
       } finally {
-        subscribe();
+        isProcessing = false;
       }
     },
   });
+};
 
 export const addPageListeners = (startListening: StartListening): void => {
   // After stateCleared no row refers to any listed file, so all of them are deleted.
