@@ -1,0 +1,276 @@
+import {act, screen} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
+import {getMemberData} from '../../../test/createTestStore';
+import {listDoseLines} from '../../../test/listDoseLines';
+import {
+  chooseAmountPattern,
+  chooseOption,
+  enterDailyTablet,
+  renderMedicineForm,
+  submitDailyPreset,
+  submitMedicineStep,
+} from '../../../test/medicineFormSteps';
+import {enterText, pressControl} from '../../../test/renderApp';
+import {navigationRef} from '../../app/navigation/RootStack';
+
+const renderDoseStep = async (presetName = 'Once a day') => {
+  const app = await renderMedicineForm();
+  await submitMedicineStep('Metformin');
+  await submitDailyPreset(presetName);
+  return app;
+};
+
+const listAlerts = () =>
+  screen.queryAllByRole('alert').map(alert => alert.props.children);
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('validation', () => {
+  test('acceptance check 7: an end date before the start blocks saving with a message', async () => {
+    await renderMedicineForm();
+    await enterDailyTablet();
+    await pressControl('Change: Ends');
+    await chooseOption('On a date');
+
+    await pressControl('Last day: one day earlier');
+    await pressControl('Done');
+
+    expect(listAlerts()).toEqual([
+      'The end date is before the start date. Choose a later day.',
+    ]);
+    expect(screen.queryByRole('button', {name: 'Save'})).toBeNull();
+  });
+
+  test('opens the end date when the start is moved past it', async () => {
+    await renderMedicineForm();
+    await enterDailyTablet();
+    await pressControl('Change: Ends');
+    await chooseOption('On a date');
+    await pressControl('Done');
+
+    await pressControl('Change: Starts');
+    await chooseOption('Tomorrow');
+    await pressControl('Done');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /before the start date/,
+    );
+  });
+
+  test.each([
+    {name: '  ', expected: 'Enter the medicine’s name.'},
+    {name: 'a'.repeat(81), expected: 'Use 80 characters or fewer.'},
+  ])('refuses a name with "$expected"', async ({name, expected}) => {
+    await renderMedicineForm();
+
+    await submitMedicineStep(name);
+
+    expect(listAlerts()).toEqual([expected]);
+  });
+
+  test('preselects no frequency', async () => {
+    await renderMedicineForm();
+    await submitMedicineStep('Metformin');
+
+    await pressControl('Next');
+
+    expect(listAlerts()).toEqual(['Choose how often it is taken.']);
+  });
+
+  test('preselects no amount', async () => {
+    await renderDoseStep();
+
+    await pressControl('Next');
+
+    expect(listAlerts()).toEqual(['Enter the amount.']);
+  });
+
+  test('refuses a dose of 0 until it is corrected', async () => {
+    await renderDoseStep();
+    await enterText('Tablets each time', '0');
+    await pressControl('Next');
+    expect(listAlerts()).toEqual(['The amount must be more than 0.']);
+
+    await enterText('Tablets each time', '0.5');
+
+    expect(listAlerts()).toEqual([]);
+  });
+
+  test('refuses a schedule without a time', async () => {
+    await renderDoseStep();
+    await chooseOption('1');
+    await pressControl('Change: 8:00 AM');
+
+    await pressControl('Remove time 1');
+    await pressControl('Next');
+
+    expect(listAlerts()).toEqual(['Add at least one time.']);
+  });
+
+  test('marks both rows of a duplicate time', async () => {
+    await renderDoseStep('Twice a day');
+    await chooseOption('1');
+    await pressControl('Change: 8:00 PM');
+
+    await chooseOption('Morning');
+    await pressControl('Next');
+
+    expect(listAlerts()).toEqual(
+      Array(2).fill('This time is listed twice. Change or remove one.'),
+    );
+  });
+
+  test('stays on an invalid typed time and keeps its text', async () => {
+    await renderDoseStep();
+    await chooseOption('1');
+    await pressControl('Change: 8:00 AM');
+
+    await enterText('Time 1: minutes', '75');
+    await pressControl('Next');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Check the hour/);
+    expect(screen.getByLabelText('Time 1: minutes')).toHaveDisplayValue('75');
+  });
+});
+
+describe('removing a row', () => {
+  test('keeps the amounts of the remaining times', async () => {
+    const {store} = await renderDoseStep('3 times a day');
+    await chooseAmountPattern('No, it differs by time of day');
+    await enterText('Tablets at 8:00 AM', '1');
+    await enterText('Tablets at 2:00 PM', '2');
+    await enterText('Tablets at 8:00 PM', '3');
+
+    await pressControl('Change: 8:00 AM');
+    await pressControl('Remove time 1');
+    await pressControl('Next');
+    await pressControl('Save');
+
+    expect(listDoseLines(store, '02-01')).toEqual([
+      '02-01 14:00 2 tablets',
+      '02-01 20:00 3 tablets',
+    ]);
+  });
+
+  test('keeps the values of the remaining taper steps', async () => {
+    const {store} = await renderDoseStep();
+    await chooseAmountPattern('No, it changes in steps');
+    await pressControl('Add a step');
+    for (const stepNumber of ['1', '2', '3']) {
+      await enterText(`Tablets in step ${stepNumber}`, stepNumber);
+      await enterText(`Days in step ${stepNumber}`, '1');
+    }
+
+    await pressControl('Remove step 2');
+    await pressControl('Next');
+    await pressControl('Save');
+
+    expect(listDoseLines(store, '02-01', '02-07')).toEqual([
+      '02-01 08:00 1 tablet',
+      '02-02 08:00 3 tablets',
+    ]);
+  });
+});
+
+describe('going back', () => {
+  test('keeps the amount when the frequency is changed', async () => {
+    await renderDoseStep('4 times a day');
+    await enterText('Tablets each time', '1,5');
+
+    await pressControl('Back');
+    await submitDailyPreset('Twice a day');
+    await pressControl('Next');
+
+    expect(
+      screen.getByText('1.5 tablets at 8:00 AM and 8:00 PM, every day.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('with Android’s back button opens the previous step', async () => {
+    await renderMedicineForm();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await submitMedicineStep('Metformin');
+
+    await act(async () => {
+      addListener.mock.lastCall?.[1]({type: 'hardwareBackPress', timeStamp: 0});
+    });
+
+    expect(screen.getByLabelText('Medicine name')).toHaveDisplayValue(
+      'Metformin',
+    );
+  });
+
+  test('from the first step asks before typed text is lost', async () => {
+    await renderMedicineForm();
+    await enterText('Medicine name', 'Metformin');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('from an unfinished change offers to restore the reviewed values', async () => {
+    await renderMedicineForm();
+    await enterDailyTablet();
+    await pressControl('Change: How much and when');
+    await chooseAmountPattern('No, it differs by weekday');
+
+    await pressControl('Back');
+    await pressControl('Go back');
+
+    expect(
+      screen.getByText('1 tablet at 8:00 AM, every day.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('saving', () => {
+  test('stores the stock and its threshold', async () => {
+    const {store} = await renderMedicineForm();
+    await enterDailyTablet();
+    await pressControl('Change: Stock');
+    await enterText('Tablets in stock', '60');
+    await enterText('Remind me to refill at', '14');
+    await pressControl('Done');
+
+    await pressControl('Save');
+
+    const {medicines, stockEntries} = getMemberData(store);
+    expect(Object.values(medicines)).toMatchObject([
+      {isStockTracked: true, refillThreshold: 14},
+    ]);
+    expect(Object.values(stockEntries)).toMatchObject([
+      {reason: 'correction', quantity: 60},
+    ]);
+  });
+
+  test('can be repeated after a failed write, and stores one medicine', async () => {
+    const {store, services} = await renderMedicineForm();
+    await enterDailyTablet();
+    jest
+      .spyOn(services.keyValueStorage, 'setMany')
+      .mockRejectedValueOnce(new Error('simulated full disk'));
+    await pressControl('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(/^That was not saved/);
+
+    await pressControl('Save');
+
+    expect(listDoseLines(store, '02-01')).toEqual(['02-01 08:00 1 tablet']);
+  });
+
+  test.each([
+    {isReminderSetupComplete: false, expected: 'ReminderSetup'},
+    {isReminderSetupComplete: true, expected: 'Home'},
+  ])(
+    'opens $expected with isReminderSetupComplete=$isReminderSetupComplete',
+    async ({isReminderSetupComplete, expected}) => {
+      await renderMedicineForm({isReminderSetupComplete});
+      await enterDailyTablet();
+
+      await pressControl('Save');
+
+      expect(navigationRef.getCurrentRoute()?.name).toBe(expected);
+    },
+  );
+});

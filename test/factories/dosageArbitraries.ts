@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+import {
+  ALL_TIMES_KEY,
+  createEmptyDosageValues,
+  ISO_WEEKDAYS,
+  type DosageValues,
+} from '../../src/features/medicineForm/formValues';
+import {formatQuantityInput} from '../../src/features/medicines/quantity';
+import {addDays, addMinutes} from '../../src/shared/time';
+
+const DOSE_TIME_IDS = ['first', 'second', 'third', 'fourth'];
+
+const createCountArbitrary = (max: number) =>
+  fc.integer({min: 1, max}).map(String);
+
+const amount = fc.oneof(
+  fc.constantFrom('1', '2', '1/2', '1,5'),
+  fc
+    .integer({min: 1, max: 20_000})
+    .map(value => formatQuantityInput(value / 1000)),
+);
+
+/** Every time but the first can be 0, which leaves it out of a weekday or taper step. */
+const createAmountsArbitrary = (allowsZero: boolean) => {
+  const laterAmount = allowsZero ? fc.oneof(amount, fc.constant('0')) : amount;
+  return fc.record({
+    [ALL_TIMES_KEY]: amount,
+    first: amount,
+    second: laterAmount,
+    third: laterAmount,
+    fourth: laterAmount,
+  });
+};
+
+const doseTimes = fc
+  .uniqueArray(fc.nat(47), {minLength: 1, maxLength: DOSE_TIME_IDS.length})
+  .map(halfHours =>
+    halfHours.map((halfHour, index) => ({
+      doseTimeId: DOSE_TIME_IDS[index] ?? '',
+      timeOfDay: addMinutes('00:00', halfHour * 30),
+    })),
+  );
+
+/** Valid form values of every kind of regimen. */
+export const createDosageValuesArbitrary = (
+  startDate: string,
+): fc.Arbitrary<DosageValues> =>
+  fc
+    .record({
+      frequency: fc.constantFrom(
+        'daily',
+        'weekdays',
+        'everyNDays',
+        'monthly',
+        'cyclic',
+        'asNeeded',
+      ),
+      weekdays: fc.shuffledSubarray(ISO_WEEKDAYS, {minLength: 1}),
+      intervalDays: createCountArbitrary(5),
+      dayOfMonth: createCountArbitrary(31),
+      daysOn: createCountArbitrary(21),
+      daysOff: createCountArbitrary(7),
+      doseTimes,
+      amountPattern: fc.constantFrom('constant', 'byWeekday', 'taper'),
+      isAmountByTime: fc.boolean(),
+      amounts: createAmountsArbitrary(false),
+      weekdayAmounts: fc.array(createAmountsArbitrary(true), {
+        minLength: 7,
+        maxLength: 7,
+      }),
+      taperSteps: fc.array(
+        fc.record({
+          amounts: createAmountsArbitrary(true),
+          dayCount: createCountArbitrary(14),
+        }),
+        {minLength: 1, maxLength: 5},
+      ),
+      isLastStepOngoing: fc.boolean(),
+      endMode: fc.constantFrom('none', 'dayCount', 'doseCount', 'date'),
+      endDate: fc.nat(60).map(dayCount => addDays(startDate, dayCount)),
+      courseDayCount: createCountArbitrary(30),
+      courseDoseCount: createCountArbitrary(30),
+    })
+    .map(values => ({...createEmptyDosageValues(startDate), ...values}));
