@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import type {PdfViewProps} from '../../shared/services/PdfView';
 import type {ViewerCommand, ViewerEvent} from './viewerMessages';
 
@@ -23,16 +23,17 @@ export const useViewerConnection = (
   {uri, zoom, onZoomChange, onLoad, onError}: PdfViewProps,
   readChunks: ChunkReader,
 ): ViewerConnection => {
-  const [connectedPort, setConnectedPort] = useState<ViewerPort | null>(null);
+  const portRef = useRef<ViewerPort>(null);
 
   useEffect(() => {
-    if (connectedPort) {
-      sendCommand(connectedPort, {type: 'setZoom', zoom});
+    if (portRef.current) {
+      sendCommand(portRef.current, {type: 'setZoom', zoom});
     }
-  }, [connectedPort, zoom]);
+  }, [zoom]);
 
   const connectViewer = async (port: ViewerPort): Promise<void> => {
-    setConnectedPort(port);
+    portRef.current = port;
+    sendCommand(port, {type: 'setZoom', zoom});
     try {
       await readChunks(uri, base64 =>
         sendCommand(port, {type: 'appendChunk', base64}),
