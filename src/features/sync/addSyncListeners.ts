@@ -12,6 +12,7 @@ import {
   rejectionsDiscarded,
   rejectionsRetried,
 } from '../entities/entitiesSlice';
+import {pageUploaded} from '../pages/pageTransfersSlice';
 import {receiveLiveUpdates} from './receiveLiveUpdates';
 import {selectCanSync} from './selectors';
 import {requestSync} from './syncNow';
@@ -22,6 +23,7 @@ const isSyncTrigger = isAnyOf(
   memberCreated,
   memberDeleted,
   mutationsQueued,
+  pageUploaded,
   rejectionsDiscarded,
   rejectionsRetried,
   signedIn,

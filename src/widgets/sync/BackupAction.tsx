@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {BackupStatus} from '../../features/sync/backupStatus';
-import {syncNow} from '../../features/sync/syncNow';
+import {retryBackup, type BackupStatus} from '../../features/sync/backupStatus';
 import {useAppDispatch} from '../../shared/store/hooks';
 import {Button, useToast} from '../../shared/ui';
 
@@ -18,8 +17,9 @@ export const BackupAction = ({status}: BackupActionProps): ReactNode => {
   const backUpChanges = async () => {
     setIsBackingUp(true);
     try {
-      await dispatch(syncNow());
-      showToast({tone: 'success', message: t('status.succeeded')});
+      if ((await dispatch(retryBackup())) === 'backedUp') {
+        showToast({tone: 'success', message: t('status.backedUp')});
+      }
     } catch {
       showToast({tone: 'danger', message: t('status.failed')});
     } finally {

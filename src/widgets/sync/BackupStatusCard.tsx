@@ -6,6 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatList} from '../../features/medicines/describeSchedule';
+import {selectPendingUploadCount} from '../../features/pages/transferQueue';
 import {
   selectBackupStatus,
   type BackupStatus,
@@ -31,6 +32,7 @@ const STATUS_ICONS: Record<
   sending: {icon: CloudUpload, color: 'sky'},
   offline: {icon: CloudOff, color: 'violet'},
   failing: {icon: CloudAlert, color: 'amber'},
+  pageRejected: {icon: CloudAlert, color: 'amber'},
   rejected: {icon: CloudAlert, color: 'amber'},
   sessionExpired: {icon: CloudAlert, color: 'amber'},
 };
@@ -39,12 +41,17 @@ export const BackupStatusCard = (): ReactNode => {
   const {t} = useTranslation('sync');
   const status = useAppSelector(selectBackupStatus);
   const changeCount = useAppSelector(selectUnsentChangeCount);
+  const pageCount = useAppSelector(selectPendingUploadCount);
   const unsentItems = compact([
     changeCount > 0 && t('status.changes', {count: changeCount}),
+    pageCount > 0 && t('status.pages', {count: pageCount}),
   ]);
   const title =
     unsentItems.length > 0
-      ? t('status.unsent', {items: formatList(unsentItems), count: changeCount})
+      ? t('status.unsent', {
+          items: formatList(unsentItems),
+          count: changeCount + pageCount,
+        })
       : t('status.backedUp');
 
   return (
