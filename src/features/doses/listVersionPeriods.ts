@@ -1,18 +1,39 @@
+import type {ScheduleVersion} from '../../shared/api/types';
 import {
   addDays,
   buildLocalDateTime,
+  listDates,
   splitLocalDateTime,
   type LocalDate,
   type LocalDateTime,
 } from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
 import {listScheduleVersions} from '../medicines/scheduleVersions';
+import {isScheduledDose, type DoseOccurrence} from './dose';
 import {listOccurrences, type VersionPeriod} from './listOccurrences';
 
 const UNBOUNDED: LocalDateTime = '9999-12-31T23:59';
 
 const getEarlier = (first: string, second: string): string =>
   first < second ? first : second;
+
+/** Upcoming is the only way to a later dose, so none is answered further ahead. */
+const MAX_EARLY_ANSWER_DAYS = 7;
+
+/** Returns the doses from the version's first date on that were answered before it was saved. */
+const listEarlyAnsweredDoses = (
+  data: MemberData,
+  version: ScheduleVersion,
+): DoseOccurrence[] => {
+  const {medicineId, effectiveFrom, createdAt} = version;
+  const startDate = splitLocalDateTime(effectiveFrom).localDate;
+  return listDates({
+    startDate,
+    endDate: addDays(startDate, MAX_EARLY_ANSWER_DAYS),
+  })
+    .flatMap(localDate => listOccurrences(data, medicineId, [], localDate))
+    .filter(({answer}) => answer !== null && answer.actedAt <= createdAt);
+};
 
 /** Returns the time of the first dose beyond `maxDoseCount`, searching up to `endDate`. */
 const findCourseEnd = (
@@ -31,18 +52,26 @@ const findCourseEnd = (
     period.version.endDate ?? endDate,
     splitLocalDateTime(period.effectiveUntil).localDate,
   ].reduce(getEarlier);
+  const isInCourse = (occurrence: DoseOccurrence) =>
+    isScheduledDose(occurrence) &&
+    buildLocalDateTime(occurrence) >= courseStartedAt;
+  // An early answer counts even when this version ends the course before that dose's time.
+  const earlyAnswers = listEarlyAnsweredDoses(data, period.version)
+    .filter(isInCourse)
+    .map(({answer}) => answer);
+  const remainingCount = Math.max(0, maxDoseCount - earlyAnswers.length);
   const doseTimes: LocalDateTime[] = [];
   let {localDate} = splitLocalDateTime(courseStartedAt);
-  while (localDate <= lastDate && doseTimes.length <= maxDoseCount) {
+  while (localDate <= lastDate && doseTimes.length <= remainingCount) {
     doseTimes.push(
       ...listOccurrences(data, medicineId, periods, localDate)
-        .filter(occurrence => occurrence.doseTimeId !== null)
-        .map(buildLocalDateTime)
-        .filter(doseTime => doseTime >= courseStartedAt),
+        .filter(isInCourse)
+        .filter(({answer}) => !earlyAnswers.includes(answer))
+        .map(buildLocalDateTime),
     );
     localDate = addDays(localDate, 1);
   }
-  return doseTimes[maxDoseCount] ?? UNBOUNDED;
+  return doseTimes[remainingCount] ?? UNBOUNDED;
 };
 
 /** Returns when each scheduled version of a medicine yields doses. Exact up to `endDate`. */

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {isUnanswered} from '../../features/doses/dose';
 import {listSlotDoses} from '../../features/doses/slots';
 import {selectMemberData} from '../../features/entities/selectors';
 import type {ScreenProps} from '../../shared/navigation/routes';
@@ -9,7 +10,9 @@ import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
 import {spacing} from '../../shared/theme';
 import {Button, LightStatusBar, Row, Screen} from '../../shared/ui';
+import {AnswerArea} from '../../widgets/doses/AnswerArea';
 import {DoseCard} from '../../widgets/doses/DoseCard';
+import {DoseCardActions} from '../../widgets/doses/DoseCardActions';
 import {DoseFooter} from '../../widgets/doses/DoseFooter';
 import {DoseHeading} from '../../widgets/doses/DoseHeading';
 import {RemovedSlotCard} from '../../widgets/doses/RemovedSlotCard';
@@ -51,9 +54,15 @@ export const DoseScreen = ({
       }
     >
       <LightStatusBar />
-      <DoseHeading {...slotProps} />
+      <AnswerArea isAnswered={!doses.some(isUnanswered)}>
+        <DoseHeading {...slotProps} />
+      </AnswerArea>
       {doses.map(dose => (
-        <DoseCard key={dose.key} data={data} dose={dose} />
+        <DoseCard key={dose.key} data={data} dose={dose}>
+          {doses.length > 1 && (
+            <DoseCardActions member={data.member} dose={dose} />
+          )}
+        </DoseCard>
       ))}
       {doses.length === 0 && <RemovedSlotCard memberId={memberId} />}
     </Screen>

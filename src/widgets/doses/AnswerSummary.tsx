@@ -49,9 +49,7 @@ export const AnswerSummary = ({
         <Text variant="heading" color={foreground}>
           {title}
         </Text>
-        {detail && detail !== title ? (
-          <Text color={foreground}>{detail}</Text>
-        ) : null}
+        {detail ? <Text color={foreground}>{detail}</Text> : null}
       </View>
     </Row>
   );

@@ -6,7 +6,7 @@ import {isUnanswered, type Dose} from '../../features/doses/dose';
 import {getSlotStatus} from '../../features/doses/slotStatus';
 import type {Member} from '../../shared/api/types';
 import type {LocalTime} from '../../shared/time';
-import {Button} from '../../shared/ui';
+import {Button, layoutStyles, Row} from '../../shared/ui';
 import {AnswerSummary} from './AnswerSummary';
 import {useMemberTime} from './useMemberTime';
 import {useSlotActions} from './useSlotActions';
@@ -41,6 +41,7 @@ export const DoseFooter = ({
       </>
     );
   }
+  const isDue = getSlotStatus(doses, now) === 'due';
   return (
     <>
       <Button
@@ -50,16 +51,25 @@ export const DoseFooter = ({
         label={takeLabel}
         onPress={takeDoses}
       />
-      {getSlotStatus(doses, now) === 'due' ? (
-        <Button
-          variant="outline"
-          icon={AlarmClock}
-          label={t('actions.snoozeWithDuration')}
-          onPress={() => snoozeDoses(onClose)}
-        />
-      ) : (
-        <Button variant="outline" label={skipLabel} onPress={skipDoses} />
-      )}
+      <Row wraps>
+        {isDue && (
+          <Button
+            variant="outline"
+            icon={AlarmClock}
+            label={t('actions.snoozeWithDuration')}
+            onPress={() => snoozeDoses(onClose)}
+            style={layoutStyles.grow}
+          />
+        )}
+        {(!isDue || doses.length === 1) && (
+          <Button
+            variant="outline"
+            label={skipLabel}
+            onPress={skipDoses}
+            style={layoutStyles.grow}
+          />
+        )}
+      </Row>
     </>
   );
 };

@@ -1,8 +1,10 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Slot} from '../../features/doses/slots';
 import {getSlotStatus} from '../../features/doses/slotStatus';
 import {listUndoableAnswers} from '../../features/doses/undoAnswers';
+import {formatList} from '../../features/medicines/describeSchedule';
 import type {Member} from '../../shared/api/types';
 import {spacing} from '../../shared/theme';
 import {Button, layoutStyles, Row} from '../../shared/ui';
@@ -17,9 +19,18 @@ export const SlotRowActions = ({
   member,
   slot,
 }: SlotRowActionsProps): ReactNode => {
+  const {t} = useTranslation('doses');
   const {now, describeTime} = useMemberTime(member);
   const {takeLabel, takeDoses} = useSlotActions(member, slot, slot.doses);
   const answers = listUndoableAnswers(slot.doses, now);
+  const answeredDoses = slot.doses.filter(dose => dose.answer);
+  const undoneNames = answeredDoses
+    .filter(({answer}) => answer && answers.includes(answer))
+    .map(dose => dose.medicine.name);
+  const undoLabel =
+    undoneNames.length < answeredDoses.length
+      ? t('actions.undoSome', {names: formatList(undoneNames)})
+      : undefined;
   const isMissed = getSlotStatus(slot.doses, now) === 'missed';
 
   return (
@@ -38,6 +49,7 @@ export const SlotRowActions = ({
         <UndoButton
           memberId={member.id}
           answers={answers}
+          label={undoLabel}
           subject={describeTime(slot)}
         />
       </Row>

@@ -1,3 +1,4 @@
+import {compact, upperFirst} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {selectUserId} from '../../features/account/accountSlice';
 import {findLinkedUserName} from '../../features/members/memberIdentity';
@@ -5,35 +6,52 @@ import type {DoseEvent, Member} from '../../shared/api/types';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
 import {convertToLocalTime} from '../../shared/time';
 
-/** The result writes "Taken at 8:02 AM" or "Skipped", and who marked it if the member is linked. */
-export const useAnswerText = (
-  member: Member,
-): ((answer: DoseEvent) => string) => {
+/** Both texts name who answered when the member is linked. */
+type AnswerText = {
+  /** "Taken at 8:02 AM" or "Skipped". */
+  describeAnswer: (answer: DoseEvent) => string;
+  /** "At 8:02 AM" or an empty string, for use below a title that states the status. */
+  describeAnswerDetail: (answer: DoseEvent) => string;
+};
+
+export const useAnswerText = (member: Member): AnswerText => {
   const {t} = useTranslation('doses');
   const userId = useAppSelector(selectUserId);
   const {formatDate, formatTime} = useDateTimeFormatter();
 
-  const describeStatus = ({takenAt, localDate}: DoseEvent): string => {
+  const describeTakenTime = ({takenAt, localDate}: DoseEvent) => {
     if (takenAt === null) {
-      return t('status.skipped');
+      return null;
     }
     const takenTime = convertToLocalTime(takenAt, member.timeZone);
     const time = formatTime(takenTime.timeOfDay);
     return takenTime.localDate === localDate
-      ? t('answer.taken', {time})
-      : t('answer.takenOnDate', {
+      ? t('time.at', {time})
+      : t('time.onDateAt', {
           time,
           date: formatDate(takenTime.localDate, 'short'),
         });
   };
 
-  return answer => {
-    const linkedName = findLinkedUserName(member, answer.actedByUserId);
-    return linkedName === null
-      ? describeStatus(answer)
-      : t('answer.markedBy', {
-          answer: describeStatus(answer),
-          name: answer.actedByUserId === userId ? t('answer.you') : linkedName,
-        });
+  const describeAuthor = ({actedByUserId}: DoseEvent) => {
+    const name = findLinkedUserName(member, actedByUserId);
+    return (
+      name &&
+      t('answer.markedBy', {
+        name: actedByUserId === userId ? t('answer.you') : name,
+      })
+    );
+  };
+
+  return {
+    describeAnswer: answer => {
+      const when = describeTakenTime(answer);
+      const status = when ? t('answer.taken', {when}) : t('status.skipped');
+      return compact([status, describeAuthor(answer)]).join(', ');
+    },
+    describeAnswerDetail: answer =>
+      upperFirst(
+        compact([describeTakenTime(answer), describeAuthor(answer)]).join(', '),
+      ),
   };
 };

@@ -12,7 +12,7 @@ type StatusTexts = {
 
 export const useStatusTexts = (member: Member, doses: Dose[]): StatusTexts => {
   const {t} = useTranslation('doses');
-  const describeAnswer = useAnswerText(member);
+  const {describeAnswer} = useAnswerText(member);
   const statusTexts = doses.map(({answer, status}) => {
     if (answer) {
       return describeAnswer(answer);

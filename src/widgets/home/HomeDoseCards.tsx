@@ -53,7 +53,7 @@ export const HomeDoseCards = ({
       )}
       {cardSlots.map((slot, index) => (
         <SlotCard key={buildLocalDateTime(slot)} data={data} slot={slot}>
-          {index === 0 && overview}
+          {index === 0 && todaySlots.length > 0 && overview}
         </SlotCard>
       ))}
       {areCardsFirst && banners}

@@ -7,12 +7,13 @@ import {isUnanswered} from '../../features/doses/dose';
 import {buildSlotId, type Slot} from '../../features/doses/slots';
 import type {MemberData} from '../../features/entities/memberData';
 import {spacing} from '../../shared/theme';
-import {Button, Card} from '../../shared/ui';
+import {Button, Card, Divider} from '../../shared/ui';
 import {AnswerArea} from '../doses/AnswerArea';
 import {AnswerSummary} from '../doses/AnswerSummary';
 import {DoseList} from '../doses/DoseList';
 import {SnoozeBadge} from '../doses/SnoozeBadge';
 import {StockEmptyWarning} from '../doses/StockEmptyWarning';
+import {useAnswerText} from '../doses/useAnswerText';
 import {useStatusTexts} from '../doses/useStatusTexts';
 import {SlotCardActions} from './SlotCardActions';
 import {SlotCardHeading} from './SlotCardHeading';
@@ -27,10 +28,14 @@ export const SlotCard = ({data, slot, children}: SlotCardProps): ReactNode => {
   const {member} = data;
   const {doses} = slot;
   const {sharedText, statusTexts} = useStatusTexts(member, doses);
+  const {describeAnswerDetail} = useAnswerText(member);
   const isLongList = doses.length > useHomeLayout().visibleDoseCount;
   const slotId = buildSlotId(member.id, slot);
   const unansweredDoses = doses.filter(isUnanswered);
   const isAnswered = unansweredDoses.length === 0;
+  const firstAnswer = doses[0]?.answer;
+  const sharedDetail =
+    sharedText && firstAnswer && describeAnswerDetail(firstAnswer);
   const doseList = <DoseList doses={doses} statusTexts={statusTexts} />;
 
   return (
@@ -39,7 +44,7 @@ export const SlotCard = ({data, slot, children}: SlotCardProps): ReactNode => {
         <SlotCardHeading member={member} slot={slot} showsCount={isLongList} />
         {!isLongList && doseList}
         {isAnswered ? (
-          <AnswerSummary doses={doses} detail={sharedText} />
+          <AnswerSummary doses={doses} detail={sharedDetail} />
         ) : (
           <SlotCardActions member={member} slot={slot} />
         )}
@@ -60,6 +65,7 @@ export const SlotCard = ({data, slot, children}: SlotCardProps): ReactNode => {
           style={styles.textButton}
         />
       )}
+      {children ? <Divider /> : null}
       {children}
     </Card>
   );

@@ -77,5 +77,9 @@ export const SlotCardHeading = ({
 
 const styles = StyleSheet.create({
   // As tall as Undo, which replaces the badge.
-  titleRow: {minHeight: sizes.control, marginTop: -spacing.tiny},
+  titleRow: {
+    alignContent: 'center',
+    minHeight: sizes.control,
+    marginTop: -spacing.tiny,
+  },
 });
