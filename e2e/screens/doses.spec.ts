@@ -99,4 +99,7 @@ test('a linked member in another zone', async ({phone}) => {
     timeOfDay: '13:30',
   });
   await phone.captureScreen('dose-other-zone');
+  await phone.pressControl('Taken');
+  await phone.getControl('Done').waitFor();
+  await phone.captureScreen('dose-other-zone-taken');
 });

@@ -16,8 +16,13 @@ const LOOKAHEAD_PAST_MIDNIGHT_MS = 3 * HOUR_MS;
 const hasUnansweredDose = (slot: Slot): boolean =>
   slot.doses.some(isUnanswered);
 
+// `isSlotOverdue` and `isSlotDue` depend on the time alone, so an answer moves no card.
+
 export const isSlotOverdue = (slot: Slot, now: number): boolean =>
   now >= slot.scheduledAt + MISSED_AFTER_MS;
+
+export const isSlotDue = (slot: Slot, now: number): boolean =>
+  slot.scheduledAt <= now && !isSlotOverdue(slot, now);
 
 /** Keeps the slots up to and including the first one with an unanswered dose. */
 const takeThroughFirstUnanswered = (slots: Slot[]): Slot[] => {
@@ -46,9 +51,7 @@ export const getHomeAgenda = (
       ({answer}) => !answer || answer.actedAt >= retainAnswersSince,
     ),
   );
-  const dueSlots = openSlots.filter(
-    slot => slot.scheduledAt <= now && !isSlotOverdue(slot, now),
-  );
+  const dueSlots = openSlots.filter(slot => isSlotDue(slot, now));
   const missedSlots = openSlots.filter(
     slot => isSlotOverdue(slot, now) && now < slot.scheduledAt + DAY_MS,
   );

@@ -31,6 +31,7 @@ export const DoseScreen = ({
   }
 
   const doses = listSlotDoses(data, slotTime, now);
+  const isAnswered = !doses.some(isUnanswered);
   const slotProps = {member: data.member, slotTime, doses};
 
   return (
@@ -49,12 +50,14 @@ export const DoseScreen = ({
       }
       footer={
         doses.length > 0 && (
-          <DoseFooter {...slotProps} onClose={navigation.goBack} />
+          <AnswerArea isAnswered={isAnswered}>
+            <DoseFooter {...slotProps} onClose={navigation.goBack} />
+          </AnswerArea>
         )
       }
     >
       <LightStatusBar />
-      <AnswerArea isAnswered={!doses.some(isUnanswered)}>
+      <AnswerArea isAnswered={isAnswered}>
         <DoseHeading {...slotProps} />
       </AnswerArea>
       {doses.map(dose => (

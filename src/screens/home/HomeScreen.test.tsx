@@ -151,7 +151,7 @@ describe('I took this', () => {
     await pressControl('Save');
 
     expect(
-      await screen.findByText('Last taken at 8:02 AM: 2 tablets'),
+      await screen.findByText('Last taken: 2 tablets at 8:02 AM'),
     ).toBeOnTheScreen();
     expect(getStockQuantity(store, 'paracetamol')).toBe(10);
   });

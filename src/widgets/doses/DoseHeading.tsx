@@ -16,6 +16,9 @@ import {useMemberTime} from './useMemberTime';
 
 type DoseHeadingProps = {member: Member; slotTime: LocalTime; doses: Dose[]};
 
+// A longer list can end out of view, behind "Taken all".
+const MAX_UNCOUNTED_DOSES = 2;
+
 /** The time and the person of the Dose screen, drawn on the gradient. */
 export const DoseHeading = ({
   member,
@@ -57,6 +60,16 @@ export const DoseHeading = ({
           period: t(`dose.period.${getDayPeriod(timeOfDay)}`),
         })}
       </Text>
+      {doses.length > MAX_UNCOUNTED_DOSES && (
+        <Text
+          variant="bodyStrong"
+          color="textOnGradient"
+          align="center"
+          style={styles.subtitle}
+        >
+          {t('listedBelow', {count: doses.length})}
+        </Text>
+      )}
       {status === 'missed' && <DoseStatusBadge status={status} />}
       {status === 'due' && (
         <SnoozeBadge slotId={buildSlotId(member.id, slotTime)} />

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isSlotDue} from '../../features/doses/getHomeAgenda';
 import type {MemberData} from '../../features/entities/memberData';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
@@ -35,10 +36,17 @@ export const HomeDoseCards = ({
     );
   }
   const areCardsFirst = cardSlots.some(slot => slot.scheduledAt <= now);
+  // The overview names what comes next, so it follows the last due slot.
+  const overviewSlot =
+    cardSlots.filter(slot => isSlotDue(slot, now)).at(-1) ?? cardSlots[0];
   const overview = (
     <>
       {todaySlots.length > 0 && (
-        <TodayStrip member={member} slots={todaySlots} />
+        <TodayStrip
+          hasTitle={cardSlots.length > 0}
+          member={member}
+          slots={todaySlots}
+        />
       )}
       {nextSlot && !cardSlots.includes(nextSlot) && (
         <NextSlotText member={member} slot={nextSlot} />
@@ -51,9 +59,9 @@ export const HomeDoseCards = ({
       {cardSlots.length === 0 && (
         <DayCompleteCard todaySlots={todaySlots}>{overview}</DayCompleteCard>
       )}
-      {cardSlots.map((slot, index) => (
+      {cardSlots.map(slot => (
         <SlotCard key={buildLocalDateTime(slot)} data={data} slot={slot}>
-          {index === 0 && todaySlots.length > 0 && overview}
+          {slot === overviewSlot && overview}
         </SlotCard>
       ))}
       {areCardsFirst && banners}

@@ -7,7 +7,7 @@ import {isUnanswered} from '../../features/doses/dose';
 import {buildSlotId, type Slot} from '../../features/doses/slots';
 import type {MemberData} from '../../features/entities/memberData';
 import {spacing} from '../../shared/theme';
-import {Button, Card, Divider} from '../../shared/ui';
+import {Button, Card} from '../../shared/ui';
 import {AnswerArea} from '../doses/AnswerArea';
 import {AnswerSummary} from '../doses/AnswerSummary';
 import {DoseList} from '../doses/DoseList';
@@ -65,7 +65,7 @@ export const SlotCard = ({data, slot, children}: SlotCardProps): ReactNode => {
           style={styles.textButton}
         />
       )}
-      {children ? <Divider /> : null}
+
       {children}
     </Card>
   );

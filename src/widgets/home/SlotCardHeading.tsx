@@ -24,7 +24,7 @@ export const SlotCardHeading = ({
   slot,
   showsCount,
 }: SlotCardHeadingProps): ReactNode => {
-  const {t} = useTranslation('home');
+  const {t} = useTranslation(['home', 'doses']);
   const {formatTime, formatRelativeDate} = useDateTimeFormatter();
   const {isOwn} = useMemberLabels(member);
   const {isNarrow} = useHomeLayout();
@@ -35,7 +35,7 @@ export const SlotCardHeading = ({
   const notes = compact([
     getZoneNote(slot),
     slot.localDate !== today && formatRelativeDate(slot.localDate, today),
-    showsCount && t('listedBelow', {count}),
+    showsCount && t('doses:listedBelow', {count}),
   ]);
 
   const renderStatus = () => {

@@ -9,14 +9,25 @@ import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
 import {colors, radii, spacing, tones} from '../../shared/theme';
 import {getDayPeriod} from '../../shared/time';
-import {Icon, Text, Touchable} from '../../shared/ui';
+import {
+  Divider,
+  Icon,
+  layoutStyles,
+  Row,
+  Text,
+  Touchable,
+} from '../../shared/ui';
 import {dayPeriodIcons} from '../doses/dayPeriodIcons';
 import {statusAppearances} from '../doses/statusAppearances';
 import {useHomeLayout} from './useHomeLayout';
 
-type TodayStripProps = {member: Member; slots: Slot[]};
+type TodayStripProps = {member: Member; slots: Slot[]; hasTitle: boolean};
 
-export const TodayStrip = ({member, slots}: TodayStripProps): ReactNode => {
+export const TodayStrip = ({
+  member,
+  slots,
+  hasTitle,
+}: TodayStripProps): ReactNode => {
   const {t} = useTranslation(['home', 'doses']);
   const navigation = useNavigation();
   const now = useAppSelector(selectNow);
@@ -25,6 +36,16 @@ export const TodayStrip = ({member, slots}: TodayStripProps): ReactNode => {
 
   return (
     <View style={styles.strip}>
+      {hasTitle && (
+        <Row style={styles.title}>
+          <Text variant="bodyStrong" color="textSecondary">
+            {t('strip.title')}
+          </Text>
+          <View style={layoutStyles.fill}>
+            <Divider />
+          </View>
+        </Row>
+      )}
       {slots.map(slot => {
         const {timeOfDay} = slot;
         const status = getSlotStatus(slot.doses, now);
@@ -67,6 +88,7 @@ export const TodayStrip = ({member, slots}: TodayStripProps): ReactNode => {
 
 const styles = StyleSheet.create({
   strip: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
+  title: {width: '100%'},
   slot: {
     flexGrow: 1,
     alignItems: 'center',
