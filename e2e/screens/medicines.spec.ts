@@ -1,10 +1,15 @@
-import {createDemoHousehold} from '../../dev/demo/createDemoHousehold';
+import {
+  createDemoHousehold,
+  PARENT_MEMBER_ID,
+} from '../../dev/demo/createDemoHousehold';
+import {MEMBER_ID} from '../../test/factories/accounts';
 import {
   createConflictingEdits,
   createEdit,
   createEditableMedicine,
   createOnceDaily,
   LINKED_MEMBER,
+  MEDICINE_ID,
   PEER_USER_ID,
 } from '../../test/factories/medicineChanges';
 import {createMedicineMutations} from '../../test/factories/medicines';
@@ -78,6 +83,18 @@ test('a hospital stay', async ({phone}) => {
   await phone.captureScreen('medicines-paused');
   await phone.pressControl('Review and resume');
   await phone.captureScreen('medicines-resume');
+  await phone.pressControl('Keep paused: Insulin', 'radio');
+  await phone.pressControl('Save these choices');
+  await phone.pressControl(/^Insulin, /);
+  await phone.captureScreen('medicines-detail-paused');
+  await phone.pressControl('Resume');
+  await phone.captureScreen('medicines-resume-one');
+  await phone.pressControl('Resume this medicine');
+  await phone.getControl(/^Pause, /).waitFor();
+  await phone.pressControl('Back');
+  await phone.pressControl('Past', 'tab');
+  await phone.pressControl(/^Amoxicillin/);
+  await phone.captureScreen('medicines-detail-finished');
 });
 
 test('a change planned by the linked account', async ({phone}) => {
@@ -106,4 +123,30 @@ test('a schedule changed on two phones', async ({phone}) => {
   await phone.captureScreen('medicines-conflict-banner');
   await phone.pressControl('Compare them: Metformin');
   await phone.captureScreen('medicines-conflict');
+});
+
+test('questions that another phone has answered', async ({phone}) => {
+  const params = {memberId: MEMBER_ID, medicineId: MEDICINE_ID};
+  await phone.launchSeeded({members: [{mutations: createEditableMedicine()}]});
+  await phone.openRoute('ScheduleConflict', params);
+  await phone.captureScreen('medicines-conflict-resolved');
+  await phone.openRoute('ResumeMedicines', params);
+  await phone.captureScreen('medicines-resume-empty');
+});
+
+test('a member with a 40-character name', async ({phone}) => {
+  const member = {
+    id: PARENT_MEMBER_ID,
+    name: 'Venkatanarasimha Rajuvaripeta Srinivasan',
+    relation: 'parent',
+  } as const;
+  const mutations = createEditableMedicine({stockQty: 3});
+  await phone.launchSeeded({members: [{}, {member, mutations}]});
+  await phone.openRoute('MedicineDetail', {
+    memberId: member.id,
+    medicineId: MEDICINE_ID,
+  });
+  await phone.captureScreen('medicines-detail-long-member-name');
+  await phone.pressControl('Add a refill');
+  await phone.captureScreen('stock-refill-long-member-name');
 });

@@ -1,16 +1,25 @@
 import {
   addDays,
   buildLocalDateTime,
+  convertToLocalTime,
+  MINUTE_MS,
   type LocalDate,
   type LocalTime,
 } from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
-import type {DoseOccurrence} from './dose';
+import {MISSED_AFTER_MS, type DoseOccurrence} from './dose';
 import {listOccurrences} from './listOccurrences';
 import {listVersionPeriods} from './listVersionPeriods';
 
 /** Exceeds the longest gap between two doses that the server accepts. */
 export const SEARCH_DAY_COUNT = 368;
+
+/** An unanswered dose before the returned time is missed. */
+export const getEarliestPendingTime = (
+  data: MemberData,
+  now: number,
+): LocalTime =>
+  convertToLocalTime(now - MISSED_AFTER_MS + MINUTE_MS, data.member.timeZone);
 
 /**
  * Yields the doses of one medicine that `listDoses` would, from `startTime` to `endDate`. It is

@@ -19,9 +19,7 @@ import {isAsNeeded} from '../medicines/regimen';
 import {copyTimeline} from './copyTimeline';
 import {listConflictOptions} from './scheduleConflicts';
 
-export const RESUME_DECISIONS = ['resume', 'keepPaused', 'stop'] as const;
-
-export type ResumeDecision = (typeof RESUME_DECISIONS)[number];
+export type ResumeDecision = 'resume' | 'keepPaused' | 'stop';
 
 type CreateModeChange = (
   context: MutationContext,

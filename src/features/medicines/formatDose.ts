@@ -33,3 +33,7 @@ export const formatMedicineName = (
   name: string,
   strength: string | null,
 ): string => (strength ? `${name} ${strength}` : name);
+
+/** Keeps "500 mg" on one line. A longer word may still wrap, since it can fill a line alone. */
+export const joinNumbersToUnits = (text: string): string =>
+  text.replace(/(\d) (?=[a-zµ]{1,8}\b)/gi, '$1\u00A0');

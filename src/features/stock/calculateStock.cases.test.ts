@@ -88,6 +88,15 @@ test('a taper of 4, 3 and 2 tablets over 17 days leaves 3 of 50', async () => {
   expect(getStock()).toBe(3);
 });
 
+test('a refill in the middle of 100 days of doses applies at its own time', async () => {
+  const {store, takeDoses, getStock} = await createMedicineStore({stockQty: 5});
+  const dates = listDates({startDate: '2027-02-01', endDate: '2027-05-11'});
+  await takeDoses(...dates.map(date => `${date}T08:00`));
+  const refill = {medicineId: MEDICINE_ID, quantity: 100, date: '2027-02-11'};
+  await store.dispatch(addRefill(MEMBER_ID, refill));
+  expect(getStock()).toBe(10);
+});
+
 test('undo restores the amount that was taken, not the amount after an edit', async () => {
   const edit = createEdit({
     effectiveFrom: '2027-02-03T09:00',

@@ -2,8 +2,8 @@ import {compact, maxBy, uniq} from 'es-toolkit';
 import type {DoseUnit} from '../../shared/api/types';
 import type {MemberData} from '../entities/memberData';
 
-const MAX_PRESET_COUNT = 4;
-const COMMON_PACK_SIZES = [28, 30, 60, 90];
+const MAX_PRESET_COUNT = 3;
+const COMMON_PACK_SIZES = [28, 30, 90];
 
 /** Returns the latest refill's quantity, then common pack sizes for tablets and capsules. */
 export const listRefillPresets = (

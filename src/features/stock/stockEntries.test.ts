@@ -56,9 +56,9 @@ test('the history groups the doses between two entries', async () => {
   await store.dispatch(addRefillOf30('2027-02-02'));
   await takeDoses('2027-02-03T08:00');
   expect(listStockHistory(getData(), MEDICINE_ID, clock.time)).toMatchObject([
-    {reason: 'dose', movementCount: 1, change: -1, balance: 37},
+    {reason: 'dose', doseCount: 1, change: -1, balance: 37},
     {reason: 'refill', change: 30, balance: 38},
-    {reason: 'dose', movementCount: 2, change: -2, balance: 8},
+    {reason: 'dose', doseCount: 2, change: -2, balance: 8},
     {reason: 'correction', balance: 10},
   ]);
 });

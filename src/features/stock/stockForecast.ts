@@ -6,13 +6,13 @@ import {
   countDaysBetween,
   type LocalDate,
 } from '../../shared/time';
-import {MISSED_AFTER_MS} from '../doses/dose';
 import {
   findCourseEndDate,
   isActiveMedicine,
   type MedicineState,
 } from '../doses/medicineState';
 import {
+  getEarliestPendingTime,
   iterateOccurrences,
   SEARCH_DAY_COUNT,
 } from '../doses/upcomingOccurrences';
@@ -72,10 +72,7 @@ const findRunOutDate = (
   now: number,
   endDate: LocalDate,
 ): LocalDate | null => {
-  const startTime = convertToLocalTime(
-    now - MISSED_AFTER_MS,
-    data.member.timeZone,
-  );
+  const startTime = getEarliestPendingTime(data, now);
   const occurrences = iterateOccurrences(data, medicineId, startTime, endDate);
   let remainingThousandths = convertToThousandths(quantity);
   for (const {answer, doseQty, localDate} of occurrences) {

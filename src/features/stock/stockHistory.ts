@@ -9,7 +9,7 @@ export type StockHistoryItem = {
   reason: StockMovement['reason'];
   startedAt: number;
   endedAt: number;
-  movementCount: number;
+  doseCount: number;
   change: number;
   balance: number;
 };
@@ -24,7 +24,7 @@ export const listStockHistory = (
   let balance = 0;
   let balanceBeforeItem = 0;
   for (const movement of listStockMovements(data, medicineId, now)) {
-    const {id, reason, at} = movement;
+    const {id, reason, doseCount, startedAt, at} = movement;
     const followsDose = reason === 'dose' && items.at(-1)?.reason === 'dose';
     const earlierDoses = followsDose ? items.pop() : undefined;
     if (!earlierDoses) {
@@ -34,9 +34,9 @@ export const listStockHistory = (
     items.push({
       id,
       reason,
-      startedAt: earlierDoses?.startedAt ?? at,
+      startedAt: earlierDoses?.startedAt ?? startedAt,
       endedAt: at,
-      movementCount: (earlierDoses?.movementCount ?? 0) + 1,
+      doseCount: (earlierDoses?.doseCount ?? 0) + doseCount,
       change: convertFromThousandths(balance - balanceBeforeItem),
       balance: convertFromThousandths(balance),
     });

@@ -31,6 +31,8 @@ export const MedicineDetailScreen = ({
   const {data, overview} = props;
   return (
     <Screen
+      // Scrolls back to the status badge after Pause or Stop.
+      key={overview.status}
       header={
         <BackBar>
           {!isPastMedicine(overview) && (

@@ -7,13 +7,13 @@ import {selectMemberData} from '../../features/entities/selectors';
 import {
   applyResumeDecisions,
   isResumable,
-  RESUME_DECISIONS,
   type ResumeDecision,
 } from '../../features/medicineChanges/changeMedicineMode';
 import type {ScreenProps} from '../../shared/navigation/routes';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
-import {BackBar, Button, Chip, EmptyState, Row, Screen} from '../../shared/ui';
+import {BackBar, Button, EmptyState, Screen} from '../../shared/ui';
+import {ResumeChoice} from '../../widgets/medicines/ResumeChoice';
 import {ResumeReviewCard} from '../../widgets/medicines/ResumeReviewCard';
 import {TitleForMember} from '../../widgets/medicines/TitleForMember';
 import {useSaveAndGoBack} from '../../widgets/medicines/useSaveAndGoBack';
@@ -81,17 +81,11 @@ export const ResumeMedicinesScreen = ({
         return (
           <ResumeReviewCard key={id} data={data} state={state}>
             {!medicineId && (
-              <Row wraps role="radiogroup" aria-label={name}>
-                {RESUME_DECISIONS.map(decision => (
-                  <Chip
-                    key={decision}
-                    label={t(`resume.decision.${decision}`)}
-                    accessibilityLabel={`${t(`resume.decision.${decision}`)}: ${name}`}
-                    isSelected={decisions[id] === decision}
-                    onPress={() => setChoices({...choices, [id]: decision})}
-                  />
-                ))}
-              </Row>
+              <ResumeChoice
+                medicineName={name}
+                value={decisions[id]}
+                onChange={decision => setChoices({...choices, [id]: decision})}
+              />
             )}
           </ResumeReviewCard>
         );

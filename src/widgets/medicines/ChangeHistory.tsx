@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {selectUserId} from '../../features/account/accountSlice';
 import {describeChange} from '../../features/medicineChanges/describeChange';
 import {listMedicineChanges} from '../../features/medicineChanges/listMedicineChanges';
+import {joinNumbersToUnits} from '../../features/medicines/formatDose';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
 import {spacing} from '../../shared/theme';
 import {Button, ListCard, SectionTitle, Text} from '../../shared/ui';
@@ -38,7 +39,9 @@ export const ChangeHistory = ({
               {formatInstant(change.version.createdAt)}
             </Text>
             <Text variant="bodyStrong">
-              {describeChange(change, data.member, userId, formatter)}
+              {joinNumbersToUnits(
+                describeChange(change, data.member, userId, formatter),
+              )}
             </Text>
           </View>
         ))}

@@ -3,13 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
+import {selectTextSize} from '../../features/account/accountSlice';
 import {isPastMedicine} from '../../features/doses/medicineState';
 import {formatMedicineName} from '../../features/medicines/formatDose';
 import {summarizeSchedule} from '../../features/medicines/summarizeSchedule';
 import {describeStock} from '../../features/stock/describeStock';
 import type {MedicineOverview} from '../../features/stock/medicineOverviews';
 import type {Member} from '../../shared/api/types';
-import {useDateTimeFormatter} from '../../shared/store/hooks';
+import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
 import {Button, Card, Icon, Row, Text, Touchable} from '../../shared/ui';
 import {useMemberTime} from '../doses/useMemberTime';
 import {LowStockBadge} from '../stock/LowStockBadge';
@@ -28,6 +29,8 @@ export const MedicineCard = ({
   const navigation = useNavigation();
   const formatter = useDateTimeFormatter();
   const {today} = useMemberTime(member);
+  // At the larger size the name needs the chevron's width.
+  const showsChevron = useAppSelector(selectTextSize) === 'large';
   const {medicine, version} = overview;
   const stock = isPastMedicine(overview) ? null : overview.stock;
   const name = formatMedicineName(medicine.name, version.strength);
@@ -46,7 +49,7 @@ export const MedicineCard = ({
             strength={version.strength}
             detail={summary}
           >
-            <Icon icon={ChevronRight} color="textSecondary" />
+            {showsChevron && <Icon icon={ChevronRight} color="textSecondary" />}
           </MedicineLabel>
         </Touchable>
         <MedicineStatusBadge state={overview} />

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../../shared/theme';
-import {IconTile, layoutStyles, Row, Text} from '../../shared/ui';
+import {IconTile, Row, Text} from '../../shared/ui';
 import {useMemberLabels} from '../members/useMemberLabels';
 import {medicineGlyphs} from './medicineGlyphs';
 import {MedicineStatusBadge} from './MedicineStatusBadge';
@@ -16,17 +16,17 @@ export const MedicineHeader = ({data, overview}: MedicineProps): ReactNode => {
   const product = compact([
     version.strength,
     version.form !== 'other' && t(`form.${version.form}`),
-    forLabel,
   ]).join(' · ');
   return (
     <View style={styles.header}>
-      <Row>
+      <Row wraps style={styles.row}>
         <IconTile
           icon={medicineGlyphs[version.form]}
           color={medicine.color}
           size={sizes.mainButton}
         />
-        <View style={layoutStyles.fill}>
+        <View style={styles.name}>
+          {forLabel ? <Text color="textSecondary">{forLabel}</Text> : null}
           <Text role="heading" variant="heading">
             {medicine.name}
           </Text>
@@ -40,4 +40,6 @@ export const MedicineHeader = ({data, overview}: MedicineProps): ReactNode => {
 
 const styles = StyleSheet.create({
   header: {gap: spacing.gap, padding: spacing.tiny},
+  row: {gap: spacing.gap},
+  name: {maxWidth: '100%'},
 });

@@ -1,7 +1,10 @@
 import {upperFirst} from 'es-toolkit';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
-import {formatMedicineName} from '../../features/medicines/formatDose';
+import {
+  formatMedicineName,
+  joinNumbersToUnits,
+} from '../../features/medicines/formatDose';
 import type {Medicine, MedicineForm} from '../../shared/api/types';
 import {IconTile, layoutStyles, Row, Text} from '../../shared/ui';
 import {medicineGlyphs} from './medicineGlyphs';
@@ -25,9 +28,13 @@ export const MedicineLabel = ({
     <IconTile icon={medicineGlyphs[form]} color={medicine.color} />
     <View accessible style={layoutStyles.fill}>
       <Text variant="itemTitle">
-        {formatMedicineName(medicine.name, strength)}
+        {joinNumbersToUnits(formatMedicineName(medicine.name, strength))}
       </Text>
-      {detail ? <Text color="textSecondary">{upperFirst(detail)}</Text> : null}
+      {detail ? (
+        <Text color="textSecondary">
+          {joinNumbersToUnits(upperFirst(detail))}
+        </Text>
+      ) : null}
     </View>
     {children}
   </Row>

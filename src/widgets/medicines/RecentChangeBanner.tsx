@@ -7,6 +7,7 @@ import {selectUserId} from '../../features/account/accountSlice';
 import type {MemberData} from '../../features/entities/memberData';
 import {describeChange} from '../../features/medicineChanges/describeChange';
 import {listRecentPeerChanges} from '../../features/medicineChanges/listMedicineChanges';
+import {joinNumbersToUnits} from '../../features/medicines/formatDose';
 import {changesDismissed} from '../../features/members/memberSettingsSlice';
 import {commitAction} from '../../shared/store/commitAction';
 import {selectNow} from '../../shared/store/deviceSlice';
@@ -56,7 +57,11 @@ export const RecentChangeBanner = ({
       {changes.map(change => (
         <View key={change.version.id} accessible>
           <Text variant="bodyStrong">{change.medicine.name}</Text>
-          <Text>{describeChange(change, data.member, userId, formatter)}</Text>
+          <Text>
+            {joinNumbersToUnits(
+              describeChange(change, data.member, userId, formatter),
+            )}
+          </Text>
         </View>
       ))}
       <Button

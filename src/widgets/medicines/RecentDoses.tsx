@@ -6,7 +6,10 @@ import {
   listRecentDoses,
   RECENT_DAY_COUNT,
 } from '../../features/doses/listRecentDoses';
-import {formatDose} from '../../features/medicines/formatDose';
+import {
+  formatDose,
+  joinNumbersToUnits,
+} from '../../features/medicines/formatDose';
 import {useDateTimeFormatter} from '../../shared/store/hooks';
 import {spacing} from '../../shared/theme';
 import {ListCard, ListRow, Row, SectionTitle, Text} from '../../shared/ui';
@@ -44,7 +47,7 @@ export const RecentDoses = ({
               </Text>
               <Text color="textSecondary">
                 {formatTime(dose.timeOfDay)},{' '}
-                {formatDose(dose.doseQty, dose.doseUnit)}
+                {joinNumbersToUnits(formatDose(dose.doseQty, dose.doseUnit))}
               </Text>
             </View>
             <DoseStatusBadge status={dose.status} />

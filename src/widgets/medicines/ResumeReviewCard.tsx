@@ -9,7 +9,10 @@ import type {MedicineState} from '../../features/doses/medicineState';
 import type {MemberData} from '../../features/entities/memberData';
 import {findFirstDoseAfterResuming} from '../../features/medicineChanges/changeMedicineMode';
 import {describeCourseEnd} from '../../features/medicines/describeSchedule';
-import {formatDose} from '../../features/medicines/formatDose';
+import {
+  formatDose,
+  joinNumbersToUnits,
+} from '../../features/medicines/formatDose';
 import {isAsNeeded} from '../../features/medicines/regimen';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
@@ -61,7 +64,9 @@ export const ResumeReviewCard = ({
           {nextDose && (
             <DetailRow
               label={t('detail.nextDose')}
-              value={`${formatLocalTime(nextDose)}, ${formatDose(nextDose.doseQty, nextDose.doseUnit)}`}
+              value={joinNumbersToUnits(
+                `${formatLocalTime(nextDose)}, ${formatDose(nextDose.doseQty, nextDose.doseUnit)}`,
+              )}
             />
           )}
           {courseEnd !== null && (

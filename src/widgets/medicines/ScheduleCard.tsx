@@ -3,7 +3,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {isActiveMedicine} from '../../features/doses/medicineState';
-import {findNextOccurrence} from '../../features/doses/upcomingOccurrences';
+import {
+  findNextOccurrence,
+  getEarliestPendingTime,
+} from '../../features/doses/upcomingOccurrences';
 import {describeCourseEnd} from '../../features/medicines/describeSchedule';
 import {useDateTimeFormatter} from '../../shared/store/hooks';
 import {spacing} from '../../shared/theme';
@@ -17,12 +20,12 @@ import type {MedicineProps} from './useMedicine';
 export const ScheduleCard = ({data, overview}: MedicineProps): ReactNode => {
   const {t} = useTranslation('medicines');
   const formatter = useDateTimeFormatter();
-  const {localNow, today} = useMemberTime(data.member);
+  const {now, today} = useMemberTime(data.member);
   const {formatLocalTime} = useDayAndTime(data.member);
   const {medicine, version, status} = overview;
   const nextDose =
     isActiveMedicine(overview) &&
-    findNextOccurrence(data, medicine.id, localNow);
+    findNextOccurrence(data, medicine.id, getEarliestPendingTime(data, now));
   const courseEnd = describeCourseEnd(version, formatter);
   return (
     <Card style={styles.card}>

@@ -2,7 +2,10 @@ import {escapeRegExp, uniq} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {describeSchedule} from '../../features/medicines/describeSchedule';
-import {formatDose} from '../../features/medicines/formatDose';
+import {
+  formatDose,
+  joinNumbersToUnits,
+} from '../../features/medicines/formatDose';
 import type {Regimen} from '../../features/medicines/regimen';
 import type {MealRelation} from '../../shared/api/types';
 import {useDateTimeFormatter} from '../../shared/store/hooks';
@@ -22,8 +25,15 @@ const createEmphasisPattern = (
     ...schedules.map(({doseQty}) => formatDose(doseQty, doseUnit)),
     ...schedules.map(({timeOfDay}) => formatTime(timeOfDay)),
   ]);
-  return new RegExp(`(${phrases.map(escapeRegExp).join('|')})`, 'i');
+  return new RegExp(
+    `(${phrases.map(joinNumbersToUnits).map(escapeRegExp).join('|')})`,
+    'i',
+  );
 };
+
+/** A taper step's dates get their own line, so that "Feb 7: 6 tablets" cannot be misread. */
+const setLineBreaks = (sentence: string): string =>
+  joinNumbersToUnits(sentence.replace(': ', ':\n'));
 
 /** The full schedule on a tinted panel, with its amounts and times in bold. */
 export const ScheduleReadBack = ({
@@ -38,15 +48,17 @@ export const ScheduleReadBack = ({
     <View style={styles.panel}>
       {sentences.map(sentence => (
         <Text key={sentence} variant={variant}>
-          {sentence.split(emphasisPattern).map((part, index) =>
-            index % 2 === 1 ? (
-              <Text key={index} variant={variant} style={styles.emphasis}>
-                {part}
-              </Text>
-            ) : (
-              part
-            ),
-          )}
+          {setLineBreaks(sentence)
+            .split(emphasisPattern)
+            .map((part, index) =>
+              index % 2 === 1 ? (
+                <Text key={index} variant={variant} style={styles.emphasis}>
+                  {part}
+                </Text>
+              ) : (
+                part
+              ),
+            )}
         </Text>
       ))}
     </View>

@@ -17,7 +17,14 @@ import {
 } from '../../features/stock/stockSchemas';
 import {useDateTimeFormatter} from '../../shared/store/hooks';
 import {addDays} from '../../shared/time';
-import {BackBar, Badge, Button, Card, DateField, Screen} from '../../shared/ui';
+import {
+  BackBar,
+  Banner,
+  Button,
+  Card,
+  DateField,
+  Screen,
+} from '../../shared/ui';
 import {useMemberTime} from '../doses/useMemberTime';
 import {MedicineScreenTitle} from '../medicines/MedicineScreenTitle';
 import {QuantityField} from '../medicines/QuantityField';
@@ -51,7 +58,9 @@ export const RefillForm = ({data, overview}: MedicineProps): ReactNode => {
   const saveRefill = handleSubmit(() =>
     saveAndGoBack(
       addRefill(data.member.id, refill),
-      t('refill.saved', {total: formatDose(preview.total, doseUnit)}),
+      t(preview.laterCountDate ? 'refill.savedWithoutChange' : 'refill.saved', {
+        total: formatDose(preview.total, doseUnit),
+      }),
     ),
   );
 
@@ -85,6 +94,7 @@ export const RefillForm = ({data, overview}: MedicineProps): ReactNode => {
             }),
           )}
         />
+        {/* Once the refill is stored, the preview would add it a second time. */}
         {!isSaving && <RefillTotal preview={preview} doseUnit={doseUnit} />}
       </Card>
       <Card>
@@ -99,16 +109,17 @@ export const RefillForm = ({data, overview}: MedicineProps): ReactNode => {
             {label: t('common:date.yesterday'), value: addDays(today, -1)},
           ]}
         />
-        {preview.laterCountDate !== null && (
-          <Badge
-            tone="warning"
-            icon={Info}
-            label={t('refill.includedInCount', {
-              date: formatDate(preview.laterCountDate, 'long'),
-            })}
-          />
-        )}
       </Card>
+      {preview.laterCountDate !== null && (
+        <Banner
+          tone="warning"
+          icon={Info}
+          title={t('refill.includedTitle')}
+          message={t('refill.includedMessage', {
+            date: formatDate(preview.laterCountDate, 'long'),
+          })}
+        />
+      )}
     </Screen>
   );
 };

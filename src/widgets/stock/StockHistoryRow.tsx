@@ -23,7 +23,7 @@ type StockHistoryRowProps = {member: Member; item: StockHistoryItem};
 /** Shows no unit, since the medicine's unit may have changed since the entry. */
 export const StockHistoryRow = ({
   member,
-  item: {reason, startedAt, endedAt, movementCount, change, balance},
+  item: {reason, startedAt, endedAt, doseCount, change, balance},
 }: StockHistoryRowProps): ReactNode => {
   const {t} = useTranslation('stock');
   const {formatDate} = useDateTimeFormatter();
@@ -40,7 +40,7 @@ export const StockHistoryRow = ({
         <IconTile {...REASON_TILES[reason]} />
         <View style={layoutStyles.fill}>
           <Text variant="itemTitle">
-            {t(`history.${reason}`, {count: movementCount, change, balance})}
+            {t(`history.${reason}`, {count: doseCount, change, balance})}
           </Text>
           <Row wraps justify="space-between" style={styles.details}>
             <Text color="textSecondary">
@@ -58,5 +58,5 @@ export const StockHistoryRow = ({
 
 const styles = StyleSheet.create({
   card: {marginTop: spacing.gap},
-  details: {rowGap: 0},
+  details: {rowGap: 0, columnGap: spacing.card},
 });
