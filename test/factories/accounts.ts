@@ -2,6 +2,7 @@ import type {
   Member,
   MemberProfile,
   Mutation,
+  Schemas,
   User,
 } from '../../src/shared/api/types';
 import {applyMutation} from '../../src/features/entities/applyMutation';
@@ -11,6 +12,7 @@ import {
 } from '../../src/features/entities/memberData';
 
 export const USER_ID = '11111111-1111-4111-8111-111111111111';
+export const PEER_USER_ID = '11111111-1111-4111-8111-111111111112';
 export const MEMBER_ID = '22222222-2222-4222-8222-222222222222';
 
 const CREATED_AT = Date.parse('2027-01-01T09:00Z');
@@ -47,6 +49,18 @@ export const createMember = (overrides: Partial<Member> = {}): Member => ({
   link: null,
   version: 0,
   createdAt: CREATED_AT,
+  ...overrides,
+});
+
+export const createMemberLink = (
+  overrides: Partial<Schemas['MemberLink']> = {},
+): Schemas['MemberLink'] => ({
+  ownerName: 'Margaret',
+  linkedUserId: PEER_USER_ID,
+  linkedUserName: 'Anil',
+  isLinkedUserPatient: false,
+  peerSyncedVersion: 0,
+  peerSyncedAt: Date.parse('2027-02-01T06:40Z'),
   ...overrides,
 });
 

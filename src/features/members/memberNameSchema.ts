@@ -1,12 +1,6 @@
-import {string} from 'yup';
+import {createTextSchema} from '../../shared/forms/createTextSchema';
 import {i18n} from '../../shared/i18n';
 
-const MAX_NAME_LENGTH = 40;
-
-export const memberNameSchema = string()
-  .trim()
-  .required(i18n.t('name.required', {ns: 'account'}))
-  .max(
-    MAX_NAME_LENGTH,
-    i18n.t('name.tooLong', {ns: 'account', max: MAX_NAME_LENGTH}),
-  );
+export const memberNameSchema = createTextSchema(40).required(
+  i18n.t('account:name.required'),
+);

@@ -1,21 +1,17 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sortBy} from 'es-toolkit';
 import {shallowEqual} from 'react-redux';
 import type {Member} from '../../shared/api/types';
 import type {RootState} from '../../shared/store/types';
 import {selectUserId} from '../account/accountSlice';
 import type {MemberData} from '../entities/memberData';
 import {selectMemberData, selectMemberDataById} from '../entities/selectors';
-import {isOwnMember} from './memberIdentity';
+import {listVisibleMembers} from './listVisibleMembers';
 
 /** The user's own member comes first. */
 export const selectMembers = createSelector(
   [selectMemberDataById, selectUserId],
   (dataById, userId): Member[] =>
-    sortBy(
-      Object.values(dataById).map(data => data.member),
-      [member => (isOwnMember(member, userId) ? 0 : 1), 'createdAt'],
-    ),
+    listVisibleMembers(Object.values(dataById), userId),
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 

@@ -1,0 +1,159 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import Check from 'lucide-react-native/icons/check';
+import {useRef, useState, type ReactNode} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
+import {selectUserId} from '../../features/account/accountSlice';
+import type {MemberData} from '../../features/entities/memberData';
+import {
+  convertToProfile,
+  createMemberSchema,
+  getMemberFormDefaults,
+  updateMember,
+} from '../../features/family/memberForm';
+import {isDependentMember} from '../../features/family/memberLink';
+import {addMember} from '../../features/members/addMember';
+import {selectDeviceTimeZone, selectNow} from '../../shared/store/deviceSlice';
+import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
+import {
+  BackBar,
+  Button,
+  Card,
+  Field,
+  FormTextField,
+  ListCard,
+  PresetChips,
+  Screen,
+  ScreenTitle,
+  SectionTitle,
+  useLeaveConfirmation,
+  useSaveAction,
+} from '../../shared/ui';
+import {TimeZoneOption} from '../reminders/TimeZoneOption';
+import {TimeZoneField} from './TimeZoneField';
+
+const RELATIONS = ['parent', 'spouse', 'child', 'other'] as const;
+
+/** Without `data`, the form adds a member. */
+type MemberFormProps = {data?: MemberData; onSaved: () => void};
+
+export const MemberForm = ({data, onSaved}: MemberFormProps): ReactNode => {
+  const {t} = useTranslation(['family', 'common']);
+  const dispatch = useAppDispatch();
+  const userId = useAppSelector(selectUserId);
+  const currentYear = new Date(useAppSelector(selectNow)).getUTCFullYear();
+  const [initialMember] = useState(data?.member);
+  const scrollRef = useRef<ScrollView>(null);
+  const {runSave} = useSaveAction();
+
+  const {control, formState, handleSubmit} = useForm({
+    resolver: yupResolver(createMemberSchema(currentYear)),
+    defaultValues: getMemberFormDefaults(
+      initialMember,
+      useAppSelector(selectDeviceTimeZone),
+    ),
+  });
+  const relation = useController({control, name: 'relation'});
+  const {field: timeZone} = useController({control, name: 'timeZone'});
+  const {allowLeaving} = useLeaveConfirmation(formState.isDirty);
+
+  const saveMember = handleSubmit(
+    values =>
+      runSave(async () => {
+        const profile = convertToProfile(values);
+        await (initialMember
+          ? dispatch(updateMember(initialMember, profile))
+          : dispatch(addMember(profile)));
+        allowLeaving();
+        onSaved();
+      }),
+    // An invalid text field scrolls into view by taking the focus; the relation chips cannot.
+    errors => errors.relation && scrollRef.current?.scrollTo({y: 0}),
+  );
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={<BackBar />}
+      footer={
+        <Button
+          icon={Check}
+          label={t('common:actions.save')}
+          onPress={saveMember}
+        />
+      }
+    >
+      <ScreenTitle
+        overline={initialMember?.name}
+        title={t(initialMember ? 'form.editTitle' : 'add')}
+      />
+      <Card>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('fields.name')}
+          autoCapitalize="words"
+        />
+        {(!initialMember || isDependentMember(initialMember, userId)) && (
+          <Field
+            label={t('fields.relation')}
+            error={relation.fieldState.error?.message}
+          >
+            <PresetChips
+              presets={RELATIONS.map(value => ({
+                value,
+                label: t(`relation.${value}`),
+              }))}
+              value={relation.field.value}
+              onChange={relation.field.onChange}
+            />
+          </Field>
+        )}
+      </Card>
+      <SectionTitle title={t('form.optional')} />
+      <Card>
+        <FormTextField
+          control={control}
+          name="birthYear"
+          label={t('fields.birthYear')}
+          inputMode="numeric"
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="allergies"
+          label={t('fields.allergies')}
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="conditions"
+          label={t('fields.conditions')}
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="emergencyContact"
+          label={t('fields.emergencyContact')}
+          hint={t('form.emergencyContactHint')}
+        />
+      </Card>
+      <SectionTitle title={t('fields.timeZone')} />
+      <ListCard>
+        <TimeZoneField value={timeZone.value} onChange={timeZone.onChange} />
+      </ListCard>
+      {data &&
+        timeZone.value !== data.member.timeZone &&
+        [timeZone.value, data.member.timeZone].map(option => (
+          <TimeZoneOption
+            key={option}
+            data={data}
+            timeZone={option}
+            isSelected={option === timeZone.value}
+            onPress={() => timeZone.onChange(option)}
+          />
+        ))}
+    </Screen>
+  );
+};
