@@ -1,10 +1,16 @@
-import {noop} from 'es-toolkit';
+import {delay, noop} from 'es-toolkit';
 import {getResponseData, throwOnError} from '../../shared/api/errors';
 import type {Schemas} from '../../shared/api/types';
 import type {AppThunk} from '../../shared/store/types';
 import {userReceived} from '../account/accountSlice';
+import {
+  selectNextTransfer,
+  selectPendingUploadCount,
+} from '../pages/transferQueue';
+import {retryBackup} from '../sync/backupStatus';
 import {selectUnsentChangeCount} from '../sync/selectors';
-import {requestSync} from '../sync/syncNow';
+
+const UPLOAD_POLL_INTERVAL_MS = 250;
 
 const clearPhone =
   (): AppThunk =>
@@ -17,8 +23,14 @@ const clearPhone =
 /** Resolves to the number of changes that are still only on this phone. */
 export const sendUnsentChanges =
   (): AppThunk<Promise<number>> => async (dispatch, getState) => {
-    await dispatch(requestSync());
-    return selectUnsentChangeCount(getState());
+    await dispatch(retryBackup()).catch(noop);
+    // A page without a storageKey is an upload. A failed one leaves the queue.
+    while (selectNextTransfer(getState())?.storageKey === null) {
+      await delay(UPLOAD_POLL_INTERVAL_MS);
+    }
+    return (
+      selectUnsentChangeCount(getState()) + selectPendingUploadCount(getState())
+    );
   };
 
 /** Discards whatever has not been sent. */

@@ -18,6 +18,7 @@ import {
   useConfirmation,
   useSaveAction,
 } from '../../shared/ui';
+import {BackupStatusCard} from '../../widgets/sync/BackupStatusCard';
 
 export const SignOutScreen = (): ReactNode => {
   const {t} = useTranslation('settings');
@@ -63,6 +64,7 @@ export const SignOutScreen = (): ReactNode => {
         title={t('signOut.warningTitle')}
         message={t('signOut.warningMessage')}
       />
+      <BackupStatusCard />
     </Screen>
   );
 };

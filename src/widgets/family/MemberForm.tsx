@@ -11,6 +11,7 @@ import {
   createMemberSchema,
   getMemberFormDefaults,
   updateMember,
+  type MemberFormValues,
 } from '../../features/family/memberForm';
 import {isDependentMember} from '../../features/family/memberLink';
 import {addMember} from '../../features/members/addMember';
@@ -47,7 +48,7 @@ export const MemberForm = ({data, onSaved}: MemberFormProps): ReactNode => {
   const scrollRef = useRef<ScrollView>(null);
   const {runSave} = useSaveAction();
 
-  const {control, formState, handleSubmit} = useForm({
+  const {control, formState, handleSubmit} = useForm<MemberFormValues>({
     resolver: yupResolver(createMemberSchema(currentYear)),
     defaultValues: getMemberFormDefaults(
       initialMember,
