@@ -1,8 +1,11 @@
 import {CommonActions} from '@react-navigation/native';
 import {navigationRef} from '../src/app/navigation/RootStack';
 import type {AppStore} from '../src/app/store/createStore';
+import {userUpdated} from '../src/features/account/accountSlice';
 import {handleNotificationEvent} from '../src/features/reminders/handleNotificationEvent';
+import type {User} from '../src/shared/api/types';
 import type {NotificationAction} from '../src/shared/services/ReminderScheduler';
+import {commitAction} from '../src/shared/store/commitAction';
 import {refreshDeviceState} from '../src/shared/store/deviceSlice';
 import {appForegrounded} from '../src/shared/store/lifecycleActions';
 import {seedAccount, type AccountSeed} from '../test/seedAccount';
@@ -18,6 +21,7 @@ export type PhoneControls = {
   pressNotification: (id: string, action?: NotificationAction) => Promise<void>;
   /** Makes the app read the permissions again, as a return from the phone's settings does. */
   returnToApp: () => void;
+  setTextSize: (textSize: User['textSize']) => Promise<void>;
   seedAccount: (seed: AccountSeed) => Promise<void>;
   attachSamplePages: () => Promise<void>;
   openRoute: (name: string, params?: object) => void;
@@ -44,6 +48,8 @@ export const createPhoneControls = (store: AppStore): PhoneControls => ({
       handleNotificationEvent(reminderScheduler.pressNotification(id, action)),
     ),
   returnToApp: () => store.dispatch(appForegrounded()),
+  setTextSize: textSize =>
+    store.dispatch(commitAction(userUpdated({textSize}))),
   seedAccount: seed => seedAccount(store, seed),
   attachSamplePages: () => attachSamplePages(store),
   openRoute: (name, params) =>

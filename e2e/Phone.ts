@@ -40,6 +40,14 @@ export class Phone {
     await this.getControl('Home', 'tab').waitFor();
   }
 
+  /** Gives the signed-in user the text size of the Playwright project. */
+  applyTextSize(): Promise<void> {
+    return this.page.evaluate(
+      textSize => window.phoneControls.setTextSize(textSize),
+      this.textSize,
+    );
+  }
+
   setTime(now: string): Promise<void> {
     return this.page.evaluate(
       time => window.phoneControls.setTime(time),

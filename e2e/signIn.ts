@@ -50,5 +50,11 @@ export const signUp = async (
   await phone.enterText('Your name', name);
   await phone.pressControl('Continue');
   await phone.getControl('Home', 'tab').waitFor();
+  await phone.applyTextSize();
   return email;
+};
+
+export const completeReminderSetup = async (phone: Phone): Promise<void> => {
+  await phone.pressControl('Turn on reminders');
+  await phone.pressControl('Done');
 };

@@ -1,16 +1,14 @@
 // Creates the demo account on the development server unless it exists.
 
 import {hostTimeZone} from '../hostLocale';
-import {chunk, retry} from 'es-toolkit';
+import {retry} from 'es-toolkit';
 import createClient, {type Client} from 'openapi-fetch';
-import {v4 as createUuid} from 'uuid';
 import {getResponseData, throwOnError} from '../../src/shared/api/errors';
 import type {paths} from '../../src/shared/api/schema';
 import {DEV_API_URL, fetchLatestCode} from '../fetchSentCodes';
-import {createDemoHousehold, type DemoMember} from './createDemoHousehold';
+import {createDemoHousehold} from './createDemoHousehold';
 import {DEMO_EMAIL} from './demoAccount';
-
-const MUTATIONS_PER_PUSH = 100;
+import {pushDemoMember} from './pushDemoMember';
 
 const signIn = async (): Promise<Client<paths>> => {
   const client = createClient<paths>({baseUrl: DEV_API_URL});
@@ -33,22 +31,6 @@ const signIn = async (): Promise<Client<paths>> => {
   });
 };
 
-const pushMember = async (
-  client: Client<paths>,
-  {member, mutations}: DemoMember,
-): Promise<void> => {
-  const params = {path: {memberId: createUuid()}};
-  throwOnError(await client.PUT('/members/{memberId}', {params, body: member}));
-  for (const batch of chunk(mutations, MUTATIONS_PER_PUSH)) {
-    throwOnError(
-      await client.PUT('/members/{memberId}/changes', {
-        params,
-        body: {mutations: batch},
-      }),
-    );
-  }
-};
-
 const seedDemoAccount = async (): Promise<void> => {
   const client = await signIn();
   const {members} = getResponseData(await client.GET('/members'));
@@ -60,7 +42,7 @@ const seedDemoAccount = async (): Promise<void> => {
       new Date().toISOString(),
       hostTimeZone,
     )) {
-      await pushMember(client, member);
+      await pushDemoMember(client, member);
     }
   }
   console.log(
