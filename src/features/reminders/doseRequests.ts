@@ -1,41 +1,52 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import type {DoseUnit, Medicine} from '../../shared/api/types';
+import {sumBy} from 'es-toolkit';
+import type {DoseUnit, Medicine, Member} from '../../shared/api/types';
 import {i18n} from '../../shared/i18n';
 import type {NotificationRequest} from '../../shared/services/ReminderScheduler';
-import {
-  selectDateTimeFormatter,
-  selectDeviceTimeZone,
-  selectNow,
-} from '../../shared/store/deviceSlice';
+import {selectDateTimeFormatter} from '../../shared/store/deviceSlice';
 import type {RootState} from '../../shared/store/types';
-import {buildLocalDateTime, getTimeZoneCity} from '../../shared/time';
+import {
+  buildLocalDateTime,
+  getTimeZoneCity,
+  type DateTimeFormatter,
+  type TimeOfDay,
+} from '../../shared/time';
 import {
   formatDoseDirections,
   formatMedicineName,
 } from '../medicines/formatDose';
+import {isInDeviceTimeZone} from './isInDeviceTimeZone';
 import {isReminderMissed, type Reminder} from './reminder';
 import {
   selectAreMedicineNamesShown,
   selectReminderSound,
 } from './remindersSlice';
-import {areTimeZonesEquivalent} from './timeZoneEquivalence';
 
 export type ReminderKind = 'reminder' | 'followUp15' | 'followUp30' | 'snooze';
 
 type Message = Pick<NotificationRequest, 'body' | 'actions'>;
 
-// A phone cuts a longer list short, and "Taken all" must not cover a medicine that is hidden.
-const MAX_LISTED_DOSE_COUNT = 6;
-const MAX_LIST_LENGTH = 300;
+// Estimates what an expanded notification shows. "Taken all" must not cover a hidden medicine.
+const MAX_LINE_COUNT = 9;
+const CHARACTERS_PER_LINE = 40;
 
 const t = i18n.getFixedT(null, 'reminders');
 
-// A plan repeats the same few sentences for each day, and translating them is its main cost.
+// A plan repeats the same few sentences for each day, and translating each again is slow.
 const formatTitle = weakMapMemoize(
-  (name: string, time: string, city: string | null, count: number): string =>
-    city
-      ? t('notification.titleInZone', {name, time, city, count})
-      : t('notification.title', {name, time, count}),
+  (
+    {name, timeZone}: Member,
+    timeOfDay: TimeOfDay,
+    count: number,
+    isDeviceZone: boolean,
+    {formatTime}: DateTimeFormatter,
+  ): string =>
+    t(isDeviceZone ? 'notification.title' : 'notification.titleInZone', {
+      name,
+      count,
+      time: formatTime(timeOfDay),
+      city: getTimeZoneCity(timeZone),
+    }),
 );
 
 const formatCount = weakMapMemoize((isFirst: boolean, count: number): string =>
@@ -55,23 +66,6 @@ const formatDoseLine = weakMapMemoize(
     }),
 );
 
-const createTitle = (
-  state: RootState,
-  {member, slotId, doses}: Reminder,
-): string => {
-  const isDeviceZone = areTimeZonesEquivalent(
-    member.timeZone,
-    selectDeviceTimeZone(state),
-    selectNow(state),
-  );
-  return formatTitle(
-    member.name,
-    selectDateTimeFormatter(state).formatTime(slotId.timeOfDay),
-    isDeviceZone ? null : getTimeZoneCity(member.timeZone),
-    doses.length,
-  );
-};
-
 const createMessage = (
   state: RootState,
   reminder: Reminder,
@@ -89,17 +83,18 @@ const createMessage = (
   if (!selectAreMedicineNamesShown(state)) {
     return {body: summary, actions: ['snooze']};
   }
-  const list = doses
-    .map(({medicine, strength, doseQty, doseUnit}) =>
-      formatDoseLine(medicine, strength, doseQty, doseUnit),
-    )
-    .join('\n');
-  if (doses.length > MAX_LISTED_DOSE_COUNT || list.length > MAX_LIST_LENGTH) {
+  const lines = doses.map(({medicine, strength, doseQty, doseUnit}) =>
+    formatDoseLine(medicine, strength, doseQty, doseUnit),
+  );
+  const wrappedLineCount = sumBy(lines, line =>
+    Math.ceil(line.length / CHARACTERS_PER_LINE),
+  );
+  if (wrappedLineCount > MAX_LINE_COUNT) {
     const names = doses.map(dose => dose.medicine.name).join(', ');
     return {body: `${summary}\n${names}`, actions: ['snooze']};
   }
   return {
-    body: isFirst ? list : `${summary}\n${list}`,
+    body: (isFirst ? lines : [summary, ...lines]).join('\n'),
     actions: ['takenAll', 'snooze'],
   };
 };
@@ -116,7 +111,13 @@ export const createDoseRequest = (
 ): NotificationRequest => ({
   id,
   triggerAt,
-  title: createTitle(state, reminder),
+  title: formatTitle(
+    reminder.member,
+    reminder.slotId.timeOfDay,
+    reminder.doses.length,
+    isInDeviceTimeZone(state, reminder.member),
+    selectDateTimeFormatter(state),
+  ),
   ...createMessage(state, reminder, triggerAt),
   sound: selectReminderSound(state),
   target: {

@@ -2,7 +2,7 @@ import type {NotificationRequest} from '../../shared/services/ReminderScheduler'
 import type {RootState} from '../../shared/store/types';
 import {findReminder, type Reminder} from './reminder';
 import {listNotifiedMembers, resolveMemberId} from './selectors';
-import {findLatestSnooze} from './snooze';
+import {selectSnoozedUntil} from './snooze';
 
 /** Returns the reminder of a past request, unless it was answered, postponed or snoozed since. */
 export const findActiveReminder = (
@@ -18,6 +18,5 @@ export const findActiveReminder = (
   if (!reminder || reminder.scheduledAt > triggerAt) {
     return undefined;
   }
-  const snooze = findLatestSnooze(state, reminder);
-  return snooze && snooze.snoozedUntil > triggerAt ? undefined : reminder;
+  return selectSnoozedUntil(state, slotId, triggerAt) ? undefined : reminder;
 };

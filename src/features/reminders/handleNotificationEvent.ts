@@ -8,7 +8,7 @@ import {answerDoses} from '../doses/answerDoses';
 import {selectMemberData} from '../entities/selectors';
 import {displayMessage} from './messageNotifications';
 import {reconcileNotifications} from './reconcileNotifications';
-import {listSlotsOfDoses} from './reminder';
+import {listRemindersOnDate} from './reminder';
 import {notificationOpened} from './reminderStatusSlice';
 import {resolveMemberId} from './selectors';
 import {selectSnoozedUntil, snoozeSlot} from './snooze';
@@ -24,13 +24,14 @@ const applyAction =
     }
     if (action === 'takenAll') {
       const now = services.clock.getTime();
-      for (const currentSlotId of listSlotsOfDoses(
-        data,
-        slotId,
-        doseKeys,
-        now,
-      )) {
-        await dispatch(answerDoses(currentSlotId, {status: 'taken', doseKeys}));
+      // An edit can have moved a listed dose to another time of that date.
+      const reminders = listRemindersOnDate(data, slotId.localDate, now).filter(
+        ({doses}) => doses.some(dose => doseKeys.includes(dose.key)),
+      );
+      for (const reminder of reminders) {
+        await dispatch(
+          answerDoses(reminder.slotId, {status: 'taken', doseKeys}),
+        );
       }
     } else if (selectSnoozedUntil(getState(), slotId) === null) {
       await dispatch(snoozeSlot(slotId));

@@ -1,4 +1,4 @@
-import {sortBy, uniq} from 'es-toolkit';
+import {keyBy, sortBy, uniq} from 'es-toolkit';
 import type {Medicine} from '../../shared/api/types';
 import {
   addDays,
@@ -62,7 +62,11 @@ const listWindowReminders = (
       const medicines = recurringPeriods
         .filter(period => period.data === data)
         .map(period => period.medicine);
-      return listMemberReminders(data, dateRange, now, uniq(medicines));
+      return listMemberReminders(
+        {...data, medicines: keyBy(medicines, ({id}) => id)},
+        dateRange,
+        now,
+      );
     })
     .filter(reminder => !isReminderMissed(reminder));
 };

@@ -1,4 +1,4 @@
-import {partition, sortBy, uniqBy} from 'es-toolkit';
+import {partition, sortBy} from 'es-toolkit';
 import {i18n} from '../../shared/i18n';
 import type {NotificationRequest} from '../../shared/services/ReminderScheduler';
 import {selectDeviceTimeZone} from '../../shared/store/deviceSlice';
@@ -13,7 +13,7 @@ import {listPendingReminders} from './listPendingReminders';
 import {findReminder, type Reminder} from './reminder';
 import {selectReminderSound} from './remindersSlice';
 import {listNotifiedMembers} from './selectors';
-import {findLatestSnooze} from './snooze';
+import {selectSnoozedUntil} from './snooze';
 
 const FOLLOW_UPS = [
   {kind: 'followUp15', delayMs: 15 * MINUTE_MS},
@@ -24,28 +24,24 @@ const FUTURE_REMINDERS_WITH_FOLLOW_UPS = 3;
 
 type Trigger = {reminder: Reminder; kind: ReminderKind; triggerAt: number};
 
-const listSnoozeTriggers = (state: RootState, now: number): Trigger[] => {
-  const members = listNotifiedMembers(state);
-  const latestFirst = [...state.reminders.snoozes].reverse();
-  return uniqBy(
-    latestFirst.flatMap(({slotId, snoozedUntil}): Trigger[] => {
-      const reminder = snoozedUntil > now && findReminder(members, slotId, now);
-      return reminder
+const listSnoozeTriggers = (state: RootState, now: number): Trigger[] =>
+  state.reminders.snoozes
+    .filter(({snoozedUntil}) => snoozedUntil > now)
+    .flatMap(({slotId, snoozedUntil}): Trigger[] => {
+      const reminder = findReminder(listNotifiedMembers(state), slotId, now);
+      // A zone change can move the slot to a time after its snooze.
+      return reminder && reminder.scheduledAt < snoozedUntil
         ? [{reminder, kind: 'snooze', triggerAt: snoozedUntil}]
         : [];
-    }),
-    ({reminder, kind}) => buildReminderId(reminder, kind),
-  );
-};
+    });
 
 const listFollowUpTriggers = (
   state: RootState,
   reminder: Reminder,
   now: number,
 ): Trigger[] => {
-  const {scheduledAt} = reminder;
-  const snooze = findLatestSnooze(state, reminder);
-  if (snooze && snooze.snoozedUntil > scheduledAt) {
+  const {slotId, scheduledAt} = reminder;
+  if (selectSnoozedUntil(state, slotId, scheduledAt)) {
     return [];
   }
   return FOLLOW_UPS.map(({kind, delayMs}) => ({
@@ -55,7 +51,7 @@ const listFollowUpTriggers = (
   })).filter(({triggerAt}) => triggerAt > now);
 };
 
-/** Rings just before the first dose without a request, so it is that dose's last resort too. */
+/** Rings a minute before the first dose that has no request. */
 const createExpiryRequest = (
   state: RootState,
   expiresAt: number,

@@ -1,15 +1,10 @@
-import {uniqBy} from 'es-toolkit';
-import type {Medicine, Member} from '../../shared/api/types';
-import {addDays, buildLocalDateTime, type DateRange} from '../../shared/time';
-import type {Dose} from '../doses/dose';
-import {listDoses} from '../doses/listDoses';
-import type {SlotId} from '../doses/slots';
+import type {Member} from '../../shared/api/types';
+import type {DateRange, LocalDate} from '../../shared/time';
+import {isUnanswered, type Dose} from '../doses/dose';
+import {buildSlotId, listScheduledSlots, type SlotId} from '../doses/slots';
 import type {MemberData} from '../entities/memberData';
 
-/**
- * One member's unanswered doses at one instant. That is one slot, or two when daylight saving
- * makes their local times coincide; `slotId` is then the earlier.
- */
+/** The unanswered doses of one slot. */
 export type Reminder = {
   member: Member;
   slotId: SlotId;
@@ -17,42 +12,34 @@ export type Reminder = {
   doses: Dose[];
 };
 
+export const isSameSlot = (first: SlotId, second: SlotId): boolean =>
+  first.memberId === second.memberId &&
+  first.localDate === second.localDate &&
+  first.timeOfDay === second.timeOfDay;
+
+export const isReminderMissed = (reminder: Reminder): boolean =>
+  reminder.doses.every(dose => dose.status === 'missed');
+
 export const listMemberReminders = (
   data: MemberData,
   dateRange: DateRange,
   now: number,
-  medicines?: Medicine[],
-): Reminder[] => {
-  const {member} = data;
-  const reminders = new Map<number, Reminder>();
-  for (const dose of listDoses(data, dateRange, now, medicines)) {
-    const {answer, localDate, timeOfDay, scheduledAt} = dose;
-    if (!answer) {
-      const reminder = reminders.get(scheduledAt) ?? {
-        member,
-        slotId: {memberId: member.id, localDate, timeOfDay},
-        scheduledAt,
-        doses: [],
-      };
-      reminder.doses.push(dose);
-      reminders.set(scheduledAt, reminder);
-    }
-  }
-  return [...reminders.values()];
-};
+): Reminder[] =>
+  listScheduledSlots(data, dateRange, now)
+    .map(slot => ({
+      member: data.member,
+      slotId: buildSlotId(data.member.id, slot),
+      scheduledAt: slot.scheduledAt,
+      doses: slot.doses.filter(isUnanswered),
+    }))
+    .filter(reminder => reminder.doses.length > 0);
 
-export const includesSlot = (reminder: Reminder, slotId: SlotId): boolean =>
-  reminder.member.id === slotId.memberId &&
-  reminder.doses.some(
-    ({localDate, timeOfDay}) =>
-      localDate === slotId.localDate && timeOfDay === slotId.timeOfDay,
-  );
-
-// Coinciding slots can lie on either side of midnight.
-const getAdjacentDates = ({localDate}: SlotId): DateRange => ({
-  startDate: addDays(localDate, -1),
-  endDate: addDays(localDate, 1),
-});
+export const listRemindersOnDate = (
+  data: MemberData,
+  localDate: LocalDate,
+  now: number,
+): Reminder[] =>
+  listMemberReminders(data, {startDate: localDate, endDate: localDate}, now);
 
 /** Returns undefined once the slot has no unanswered dose. */
 export const findReminder = (
@@ -62,22 +49,5 @@ export const findReminder = (
 ): Reminder | undefined =>
   members
     .filter(data => data.member.id === slotId.memberId)
-    .flatMap(data => listMemberReminders(data, getAdjacentDates(slotId), now))
-    .find(reminder => includesSlot(reminder, slotId));
-
-/** Returns the slots that now hold these unanswered doses of `slotId`; an edit can move them. */
-export const listSlotsOfDoses = (
-  data: MemberData,
-  slotId: SlotId,
-  doseKeys: string[],
-  now: number,
-): SlotId[] =>
-  uniqBy(
-    listDoses(data, getAdjacentDates(slotId), now).filter(
-      dose => !dose.answer && doseKeys.includes(dose.key),
-    ),
-    buildLocalDateTime,
-  ).map(({localDate, timeOfDay}) => ({...slotId, localDate, timeOfDay}));
-
-export const isReminderMissed = (reminder: Reminder): boolean =>
-  reminder.doses.every(dose => dose.status === 'missed');
+    .flatMap(data => listRemindersOnDate(data, slotId.localDate, now))
+    .find(reminder => isSameSlot(reminder.slotId, slotId));

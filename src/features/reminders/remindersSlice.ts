@@ -5,8 +5,9 @@ import type {RootState} from '../../shared/store/types';
 import {DAY_MS} from '../../shared/time';
 import type {SlotId} from '../doses/slots';
 import {memberReplaced} from '../entities/entitiesSlice';
+import {isSameSlot} from './reminder';
 
-export type Snooze = {slotId: SlotId; snoozedUntil: number};
+type Snooze = {slotId: SlotId; snoozedUntil: number};
 
 /** Settings and history of this phone, which are never sent to the server. */
 type RemindersState = {
@@ -37,11 +38,6 @@ const initialState: RemindersState = {
   acknowledgedTimeZones: {},
   replacementMemberIds: {},
 };
-
-export const isSameSlot = (first: SlotId, second: SlotId): boolean =>
-  first.memberId === second.memberId &&
-  first.localDate === second.localDate &&
-  first.timeOfDay === second.timeOfDay;
 
 export const remindersSlice = createSlice({
   name: 'reminders',

@@ -2,40 +2,31 @@ import {commitAction} from '../../shared/store/commitAction';
 import {selectNow} from '../../shared/store/deviceSlice';
 import type {AppThunk, RootState} from '../../shared/store/types';
 import {MINUTE_MS} from '../../shared/time';
-import type {SlotId} from '../doses/slots';
-import {includesSlot, type Reminder} from './reminder';
-import {isSameSlot, slotSnoozed, type Snooze} from './remindersSlice';
+import {buildSlotId, type SlotId} from '../doses/slots';
+import {isSameSlot} from './reminder';
+import {slotSnoozed} from './remindersSlice';
 
 const SNOOZE_DURATION_MS = 10 * MINUTE_MS;
 
 export const snoozeSlot =
-  ({memberId, localDate, timeOfDay}: SlotId): AppThunk =>
+  (slotId: SlotId): AppThunk =>
   (dispatch, _getState, {services}) =>
     dispatch(
       commitAction(
         slotSnoozed({
-          slotId: {memberId, localDate, timeOfDay},
+          slotId: buildSlotId(slotId.memberId, slotId),
           snoozedUntil: services.clock.getTime() + SNOOZE_DURATION_MS,
         }),
       ),
     );
 
-/** Returns the instant at which the slot rings again, or null when no snooze is running. */
+/** Returns the end of the slot's snooze, or null unless it ends after `instant`. */
 export const selectSnoozedUntil = (
   state: RootState,
   slotId: SlotId,
+  instant = selectNow(state),
 ): number | null =>
   state.reminders.snoozes.find(
     snooze =>
-      isSameSlot(snooze.slotId, slotId) &&
-      snooze.snoozedUntil > selectNow(state),
+      isSameSlot(snooze.slotId, slotId) && snooze.snoozedUntil > instant,
   )?.snoozedUntil ?? null;
-
-/** Includes a snooze that has already rung, since it still replaces the follow-ups. */
-export const findLatestSnooze = (
-  state: RootState,
-  reminder: Reminder,
-): Snooze | undefined =>
-  state.reminders.snoozes
-    .filter(({slotId}) => includesSlot(reminder, slotId))
-    .at(-1);

@@ -1,6 +1,6 @@
 import {maxBy} from 'es-toolkit';
 import type {Member} from '../../shared/api/types';
-import {selectDeviceTimeZone, selectNow} from '../../shared/store/deviceSlice';
+import {selectDeviceTimeZone} from '../../shared/store/deviceSlice';
 import type {AppThunk, RootState} from '../../shared/store/types';
 import {addDays, convertToLocalTime} from '../../shared/time';
 import {selectUserId} from '../account/accountSlice';
@@ -10,11 +10,11 @@ import {mutationsQueued} from '../entities/entitiesSlice';
 import type {MemberData} from '../entities/memberData';
 import {selectMemberData, selectMemberDataById} from '../entities/selectors';
 import {isOwnMember} from '../members/memberIdentity';
+import {isInDeviceTimeZone} from './isInDeviceTimeZone';
 import {listPendingReminders} from './listPendingReminders';
 import {listMemberReminders} from './reminder';
 import {deviceTimeZoneAdopted, timeZoneAcknowledged} from './remindersSlice';
 import {listNotifiedMembers} from './selectors';
-import {areTimeZonesEquivalent} from './timeZoneEquivalence';
 
 const LAST_DOSE_SEARCH_DAY_COUNT = 7;
 // Two zones differ by at most 26 hours.
@@ -26,13 +26,6 @@ export type TimeZoneOutcome = {
   /** Reminders that are still to come, and whose time has already passed in this zone. */
   passedReminderCount: number;
 };
-
-const isInDeviceTimeZone = (state: RootState, member: Member): boolean =>
-  areTimeZonesEquivalent(
-    member.timeZone,
-    selectDeviceTimeZone(state),
-    selectNow(state),
-  );
 
 /** Returns the first member for whom the phone's zone is new. */
 export const selectMemberWithTimeZoneQuestion = (

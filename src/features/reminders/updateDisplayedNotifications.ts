@@ -1,10 +1,13 @@
-import {isEqual} from 'es-toolkit';
+import {isEqual, orderBy} from 'es-toolkit';
 import type {NotificationRequest} from '../../shared/services/ReminderScheduler';
 import type {AppThunk, RootState} from '../../shared/store/types';
 import {createDoseRequest} from './doseRequests';
 import {findActiveReminder} from './findActiveReminder';
 import {isStockLow} from './lowStockNotifications';
-import {isSameSlot} from './remindersSlice';
+import {isSameSlot} from './reminder';
+
+// Android silently drops new notifications once an app displays a few dozen.
+const MAX_DISPLAYED_COUNT = 16;
 
 const isSuperseded = (
   {target, triggerAt}: NotificationRequest,
@@ -42,11 +45,17 @@ const getCurrentRequest = (
 export const updateDisplayedNotifications =
   (): AppThunk =>
   async (_dispatch, getState, {services: {clock, reminderScheduler}}) => {
-    const displayed = await reminderScheduler.listDisplayed();
-    for (const request of displayed) {
-      const current = isSuperseded(request, displayed)
-        ? undefined
-        : getCurrentRequest(getState(), request, clock.getTime());
+    // A reminder that still has its buttons is the last to be removed.
+    const displayed = orderBy(
+      await reminderScheduler.listDisplayed(),
+      [({actions}) => actions.length > 0, 'triggerAt'],
+      ['desc', 'desc'],
+    );
+    for (const [index, request] of displayed.entries()) {
+      const current =
+        index >= MAX_DISPLAYED_COUNT || isSuperseded(request, displayed)
+          ? undefined
+          : getCurrentRequest(getState(), request, clock.getTime());
       if (!current) {
         await reminderScheduler.dismiss(request.id);
       } else if (!isEqual(current, request)) {
