@@ -1,6 +1,7 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {sessionExpired} from '../../src/features/account/accountSlice';
 import {resultsReceived} from '../../src/features/entities/entitiesSlice';
+import {MEMBER_ID} from '../../test/factories/accounts';
 import {createMedicineMutations} from '../../test/factories/medicines';
 import {createRecordMutations} from '../../test/factories/records';
 import {API_URL} from '../environment';
@@ -52,7 +53,10 @@ test('everything is backed up', async ({phone}) => {
 
 test('changes are unsent', async ({phone}) => {
   await phone.launchSeeded({members: MEMBERS});
-  await phone.page.evaluate(() => window.phoneControls.attachSamplePages());
+  await phone.openRoute('Scan', {memberId: MEMBER_ID});
+  await phone.pressControl('Take the photo');
+  await phone.pressControl('Done');
+  await phone.getText('Add medicines from this prescription').waitFor();
   await phone.openRoute('Settings');
   await captureStatus(phone, /^This phone is offline/, 'backup-offline');
 
@@ -69,6 +73,7 @@ test('changes are unsent', async ({phone}) => {
 test('the session has expired', async ({phone}) => {
   await phone.launchSeeded({members: MEMBERS});
   await commitAction(phone, sessionExpired());
+  await phone.pressControl('Not now');
   await captureStatus(phone, /^Sign in again/, 'backup-expired-home');
   await phone.openRoute('Settings');
   await captureStatus(phone, /^Sign in again/, 'backup-expired-settings');
@@ -91,7 +96,7 @@ test('changes were rejected', async ({phone}) => {
 
   await phone.pressControl('Discard: Diabetes review');
   await phone.captureScreen('backup-rejected-discard');
-  await phone.pressControl('Discard');
+  await phone.pressControl('Yes, discard it');
   await phone.pressControl(/^Try again: Hydrochlorothiazide/);
   await captureStatus(phone, /^Nothing needs/, 'backup-rejected-empty');
 });

@@ -22,7 +22,6 @@ const enterForeground = async (device: Device) => {
 };
 
 const test = base.extend<{devices: {owner: Device; patient: Device}}>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   devices: async ({}, runTest) => {
     const owner = await createOwnerDevice();
     const patient = await createLinkedDevice(owner, {isPatient: true});

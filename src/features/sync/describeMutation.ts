@@ -4,6 +4,7 @@ import type {DateTimeFormatter} from '../../shared/time';
 import type {QueuedMutation} from '../entities/entitiesState';
 import {describeSchedule} from '../medicines/describeSchedule';
 import {formatDose} from '../medicines/formatDose';
+import {formatReading} from '../records/readingValue';
 
 export type MutationDetail = {label: string; value: string};
 
@@ -71,6 +72,8 @@ const describeCreation = (
     }
     case 'stockEntries':
       return [{label: t(`detail.${row.reason}`), value: String(row.quantity)}];
+    case 'labReadings':
+      return [{label: row.label, value: formatReading(row)}];
     case 'recordPages':
       return describeAction(t('detail.pageAdded'));
     default:

@@ -30,6 +30,7 @@ export const scheduleSyncRuns =
   (dispatch, getState, {queryClient}) => {
     const observer = new QueryObserver(queryClient, {
       ...createSyncQuery(dispatch),
+      refetchOnMount: false,
       refetchOnWindowFocus: false,
       refetchInterval: () => {
         const {consecutiveFailureCount} = getState().syncStatus;

@@ -102,7 +102,7 @@ test('"Discard" removes a rejected record after a confirmation', async () => {
   await pressControl('See why');
 
   await pressControl('Discard: Diabetes review');
-  await pressControl('Discard');
+  await pressControl('Yes, discard it');
 
   await screen.findByText('Nothing needs your attention');
   expect(getMemberData(store).records).toEqual({});

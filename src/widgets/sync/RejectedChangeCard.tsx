@@ -85,7 +85,7 @@ export const RejectedChangeCard = ({
       message: change.isCreation
         ? t('rejected.discardCreation', {name})
         : t('rejected.discardEdit', {name}),
-      confirmLabel: t('rejected.discard'),
+      confirmLabel: t('rejected.confirmDiscard'),
       cancelLabel: t('rejected.keep'),
       isDestructive: true,
     });
@@ -98,13 +98,13 @@ export const RejectedChangeCard = ({
     <Card>
       <Row>
         <IconTile {...SUBJECT_ICONS[change.subject.type]} />
-        <View style={layoutStyles.fill}>
-          <Text role="heading" variant="itemTitle">
-            {name}
-          </Text>
-          <Text color="textSecondary">{subtitle}</Text>
-        </View>
+        <Text color="textSecondary" style={layoutStyles.fill}>
+          {subtitle}
+        </Text>
       </Row>
+      <Text role="heading" variant="itemTitle">
+        {name}
+      </Text>
       <View style={styles.reason}>
         <Text color="warning">{t(`rejected.reason.${change.reason}`)}</Text>
       </View>
