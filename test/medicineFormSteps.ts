@@ -38,3 +38,10 @@ export const enterDailyTablet = async (name = 'Metformin') => {
   await chooseOption('1');
   await pressControl('Next');
 };
+
+export const renderDoseStep = async (presetName = 'Once a day') => {
+  const app = await renderMedicineForm();
+  await submitMedicineStep('Metformin');
+  await submitDailyPreset(presetName);
+  return app;
+};

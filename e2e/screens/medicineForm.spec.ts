@@ -180,7 +180,7 @@ test('an edit and its questions', async ({phone}) => {
   await launchWithMetformin(phone);
   await openEditForm(phone);
   await captureWhenShown(phone, 'How often', 'edit');
-  await phone.pressControl('Change: Name and strength');
+  await phone.pressControl('Change: Medicine');
   await phone.enterText('Strength (optional)', '850 mg');
   await phone.pressControl('Next');
   await phone.pressControl('Done');

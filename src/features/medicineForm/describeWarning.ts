@@ -1,4 +1,3 @@
-import {compact} from 'es-toolkit';
 import {i18n} from '../../shared/i18n';
 import type {DateTimeFormatter, LocalDate, LocalTime} from '../../shared/time';
 import {formatTimePhrase} from '../doses/formatMemberTime';
@@ -19,9 +18,14 @@ export const formatDoseTime = (
     ? t('todayAt', {time: formatter.formatTime(localTime.timeOfDay)})
     : formatTimePhrase(localTime, today, formatter);
 
+const preventLineBreaks = (text: string): string =>
+  text.replace(/ /g, '\u00A0');
+
 const formatAmount = ({doseQty, doseUnit, strength}: DoseAmount): string => {
-  const amount = formatDose(doseQty, doseUnit);
-  return strength ? t('warnings.amountOf', {amount, strength}) : amount;
+  const amount = preventLineBreaks(formatDose(doseQty, doseUnit));
+  return strength
+    ? t('warnings.amountOf', {amount, strength: preventLineBreaks(strength)})
+    : amount;
 };
 
 export const describeWarning = (

@@ -15,7 +15,7 @@ import type {FormOrigin} from './formOrigin';
 import type {MedicineFormValues} from './formValues';
 
 /** What the review asks about the day on which an edit begins. */
-export type DateQuestion = 'effectiveDate' | 'nextDoseDate';
+type DateQuestion = 'effectiveDate' | 'nextDoseDate';
 
 export type DraftContext = {data: MemberData; now: number};
 

@@ -1,6 +1,7 @@
 import {
   addDays,
   buildLocalDateTime,
+  countDaysBetween,
   splitLocalDateTime,
   type LocalDate,
   type LocalDateTime,
@@ -10,6 +11,7 @@ import {listOccurrences} from '../doses/listOccurrences';
 import {listVersionPeriods} from '../doses/listVersionPeriods';
 import {SEARCH_DAY_COUNT} from '../doses/upcomingOccurrences';
 import type {MemberData} from '../entities/memberData';
+import {listScheduleVersions} from '../medicines/scheduleVersions';
 
 /** Leaves out as-needed doses. */
 export const listDateOccurrences = (
@@ -32,7 +34,15 @@ export const findLastUnchangedDose = (
 ): DoseOccurrence | null => {
   const endDate = splitLocalDateTime(effectiveFrom).localDate;
   const periods = listVersionPeriods(data, medicineId, endDate);
-  for (let dayOffset = 0; dayOffset < SEARCH_DAY_COUNT; dayOffset += 1) {
+  const [firstVersion] = listScheduleVersions(data, medicineId);
+  const startDate = splitLocalDateTime(
+    firstVersion?.effectiveFrom ?? effectiveFrom,
+  ).localDate;
+  const dayCount = Math.min(
+    countDaysBetween(startDate, endDate),
+    SEARCH_DAY_COUNT,
+  );
+  for (let dayOffset = 0; dayOffset <= dayCount; dayOffset += 1) {
     const localDate = addDays(endDate, -dayOffset);
     const lastDose = listOccurrences(data, medicineId, periods, localDate)
       .filter(dose => dose.answer || buildLocalDateTime(dose) < effectiveFrom)

@@ -99,8 +99,21 @@ export const getNextPage = (
       values.form === reviewedValues.form;
     return keepsProduct ? 'review' : 'dose';
   }
-  if (page === 'frequency' || page === 'otherFrequency') {
+  if (page === 'frequency') {
     return findFrequencyPage(values) ?? 'dose';
   }
   return PAGE_DEFINITIONS[page].stepNumber === 2 ? 'dose' : 'review';
+};
+
+/** Returns the values that undo a taper or a course whose page is left with nothing entered. */
+export const getValuesAfterLeaving = (
+  page: FormPage,
+  {taperSteps, endMode, courseDayCount}: MedicineFormValues,
+): Partial<MedicineFormValues> => {
+  if (page === 'taper' && taperSteps.every(step => step.dayCount === '')) {
+    return {amountPattern: 'constant'};
+  }
+  return page === 'course' && endMode === 'dayCount' && courseDayCount === ''
+    ? {endMode: 'none'}
+    : {};
 };

@@ -44,7 +44,7 @@ test('warns of a total for today that matches neither dosage', async () => {
   await takeDose('02-01', '08:00');
 
   expect(describeFromNowWarnings(reviewEdit(changeAmount('2')))).toEqual([
-    'Today adds up to 3 tablets of 500 mg, which matches neither the old nor the new schedule.',
+    'Today adds up to 3\u00A0tablets of 500\u00A0mg, which matches neither schedule.',
   ]);
 });
 

@@ -28,7 +28,7 @@ export type Review = {
   needsStockCount: boolean;
 };
 
-export type ReviewError = {
+type ReviewError = {
   fieldName: keyof MedicineFormValues;
   message: string;
 };

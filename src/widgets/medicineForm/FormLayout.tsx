@@ -15,6 +15,7 @@ import {
   View,
   type ScrollView,
 } from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
 import {STEP_COUNT} from '../../features/medicineForm/formPages';
 import {colors, radii, spacing} from '../../shared/theme';
 import {
@@ -26,7 +27,8 @@ import {
 } from '../../shared/ui';
 
 type FormLayoutProps = PropsWithChildren<{
-  stepNumber: number;
+  /** Null in an edit, whose pages have no order. */
+  stepNumber: number | null;
   title: string;
   overline?: string;
   footer: ReactNode;
@@ -66,28 +68,34 @@ export const FormLayout = ({
     <>
       <BackBar onBack={onBack}>
         <Text color="textSecondary">
-          {t('step', {stepNumber, stepCount: STEP_COUNT})}
+          {stepNumber === null
+            ? t('editing')
+            : t('step', {stepNumber, stepCount: STEP_COUNT})}
         </Text>
       </BackBar>
-      <View aria-hidden style={styles.progress}>
-        {range(STEP_COUNT).map(index => (
-          <View
-            key={index}
-            style={[styles.segment, index < stepNumber && styles.reached]}
-          />
-        ))}
-      </View>
+      {stepNumber !== null && (
+        <View aria-hidden style={styles.progress}>
+          {range(STEP_COUNT).map(index => (
+            <View
+              key={index}
+              style={[styles.segment, index < stepNumber && styles.reached]}
+            />
+          ))}
+        </View>
+      )}
     </>
   );
 
   return (
     <Screen header={header} footer={footer} scrollRef={scrollRef}>
-      <View ref={contentRef} collapsable={false} style={layoutStyles.stack}>
-        <ScreenTitle title={title} overline={overline} />
-        <ScrollToFieldContext value={scrollToField}>
-          {children}
-        </ScrollToFieldContext>
-      </View>
+      <Animated.View entering={FadeIn.duration(200)}>
+        <View ref={contentRef} collapsable={false} style={layoutStyles.stack}>
+          <ScreenTitle title={title} overline={overline} />
+          <ScrollToFieldContext value={scrollToField}>
+            {children}
+          </ScrollToFieldContext>
+        </View>
+      </Animated.View>
     </Screen>
   );
 };

@@ -95,25 +95,36 @@ export const MedicineEditor = ({
     onSaved(describeEnteredName(values));
   };
 
+  const renderFooter = () => {
+    switch (page) {
+      case 'review':
+        return (
+          <SaveButton pages={pages} onSaved={finishSaving} {...pageProps} />
+        );
+      case 'otherFrequency':
+        return null;
+      default:
+        return (
+          <NextButton
+            pages={pages}
+            onOpenExisting={openExisting}
+            {...pageProps}
+          />
+        );
+    }
+  };
+
   return (
     <FormProvider {...form}>
       <FormLayout
         key={page}
-        stepNumber={PAGE_DEFINITIONS[page].stepNumber}
+        stepNumber={
+          origin.kind === 'add' ? PAGE_DEFINITIONS[page].stepNumber : null
+        }
         title={getTitle()}
         overline={getOverline()}
         onBack={pages.goBack}
-        footer={
-          page === 'review' ? (
-            <SaveButton pages={pages} onSaved={finishSaving} {...pageProps} />
-          ) : (
-            <NextButton
-              pages={pages}
-              onOpenExisting={openExisting}
-              {...pageProps}
-            />
-          )
-        }
+        footer={renderFooter()}
       >
         {recordId && (
           <PrescriptionPhotoButton data={data} recordId={recordId} />

@@ -1,5 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -38,7 +37,6 @@ export const MedicineSavedPage = ({
     <>
       <Button
         variant="secondary"
-        icon={Plus}
         label={t('saved.addAnother')}
         onPress={onAddAnother}
       />

@@ -8,6 +8,7 @@ import {isSameDosage} from '../../features/medicineForm/dosage';
 import type {FormOrigin} from '../../features/medicineForm/formOrigin';
 import {
   getNextPage,
+  getValuesAfterLeaving,
   listPagesToValidate,
   PAGE_DEFINITIONS,
   type FormPage,
@@ -108,6 +109,7 @@ export const useFormPages = (
       return navigation.goBack();
     }
     if (pages.at(-2) !== 'review') {
+      form.setValues(getValuesAfterLeaving(page, values));
       return setPages(pages.slice(0, -1));
     }
     return (await findInvalidPage()) ? undoUnfinishedChange() : openReview();

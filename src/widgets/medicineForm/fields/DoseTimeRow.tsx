@@ -47,7 +47,7 @@ export const DoseTimeRow = ({
 
   if (value && !isExpanded) {
     return (
-      <View>
+      <View style={Boolean(error) && styles.invalid}>
         <Touchable
           label={`${t('common:actions.change')}: ${formatTime(value)}`}
           onPress={() => setIsExpanded(true)}
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingVertical: spacing.gutter,
   },
+  invalid: {paddingBottom: spacing.gap},
   editor: {gap: spacing.tiny, paddingTop: spacing.gap},
 });

@@ -1,8 +1,8 @@
 import {useDeferredValue, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {suggestMedicineNames} from '../../../features/medicineNames/suggestMedicineNames';
-import {StyleSheet} from 'react-native';
-import {Button, Row, Text} from '../../../shared/ui';
+import {Button, layoutStyles, Row, Text} from '../../../shared/ui';
 
 type NameSuggestionsProps = {text: string; onSelect: (name: string) => void};
 
@@ -22,7 +22,7 @@ export const NameSuggestions = ({
   );
   return (
     names.length > 0 && (
-      <>
+      <View style={layoutStyles.stack}>
         <Text color="textSecondary">{t('medicine.suggestions')}</Text>
         <Row wraps>
           {names.map(name => (
@@ -36,7 +36,7 @@ export const NameSuggestions = ({
             />
           ))}
         </Row>
-      </>
+      </View>
     )
   );
 };

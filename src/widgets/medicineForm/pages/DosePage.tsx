@@ -13,10 +13,12 @@ import {
 import {formatWeekday} from '../../../features/medicines/describeSchedule';
 import type {MealRelation} from '../../../shared/api/types';
 import {useDateTimeFormatter} from '../../../shared/store/hooks';
-import {Card, Field, PresetChips} from '../../../shared/ui';
+import {Card, Chip, Field} from '../../../shared/ui';
 import {AmountFields} from '../fields/AmountFields';
 import {AmountPatternRow} from '../fields/AmountPatternRow';
+import {ChipGrid} from '../fields/ChipGrid';
 import {DoseTimesCard} from '../fields/DoseTimesCard';
+import {FieldsCard} from '../fields/FieldsCard';
 import {TaperSteps} from '../fields/TaperSteps';
 import type {FormPageProps} from '../formPageProps';
 
@@ -34,19 +36,21 @@ export const DosePage = (props: FormPageProps): ReactNode => {
       {doseUnits.length > 1 && (
         <Card>
           <Field label={t('amount.unit')}>
-            <PresetChips
-              presets={doseUnits.map(value => ({
-                label: formatUnitLabel(value),
-                value,
-              }))}
-              value={values.doseUnit}
-              onChange={doseUnit => setValues({doseUnit})}
-            />
+            <ChipGrid>
+              {doseUnits.map(doseUnit => (
+                <Chip
+                  key={doseUnit}
+                  label={formatUnitLabel(doseUnit)}
+                  isSelected={doseUnit === values.doseUnit}
+                  onPress={() => setValues({doseUnit})}
+                />
+              ))}
+            </ChipGrid>
           </Field>
         </Card>
       )}
       {amountPattern === 'constant' && (
-        <Card>
+        <FieldsCard>
           <AmountFields
             name="amounts"
             values={values}
@@ -54,10 +58,10 @@ export const DosePage = (props: FormPageProps): ReactNode => {
               hasAmountPerTime(values) ? unit : t('amount.eachTime', {unit})
             }
           />
-        </Card>
+        </FieldsCard>
       )}
       {amountPattern === 'byWeekday' && (
-        <Card>
+        <FieldsCard>
           {listDoseWeekdays(values).map(weekday => (
             <AmountFields
               key={weekday}
@@ -69,7 +73,7 @@ export const DosePage = (props: FormPageProps): ReactNode => {
               })}
             />
           ))}
-        </Card>
+        </FieldsCard>
       )}
       {amountPattern === 'taper' && <TaperSteps {...props} />}
       {values.frequency !== 'asNeeded' && (
@@ -80,14 +84,16 @@ export const DosePage = (props: FormPageProps): ReactNode => {
       )}
       <Card>
         <Field label={t('meals.label')}>
-          <PresetChips
-            presets={MEAL_RELATIONS.map(value => ({
-              label: t(`meals.${value}`),
-              value,
-            }))}
-            value={values.mealRelation}
-            onChange={mealRelation => setValues({mealRelation})}
-          />
+          <ChipGrid>
+            {MEAL_RELATIONS.map(mealRelation => (
+              <Chip
+                key={mealRelation}
+                label={t(`meals.${mealRelation}`)}
+                isSelected={mealRelation === values.mealRelation}
+                onPress={() => setValues({mealRelation})}
+              />
+            ))}
+          </ChipGrid>
         </Field>
       </Card>
     </>

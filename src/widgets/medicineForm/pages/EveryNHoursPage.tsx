@@ -7,7 +7,8 @@ import {
 } from '../../../features/medicineForm/frequencyChoices';
 import {formatList} from '../../../features/medicines/describeSchedule';
 import {useDateTimeFormatter} from '../../../shared/store/hooks';
-import {Card, Field, PresetChips, Text, TimeField} from '../../../shared/ui';
+import {Card, Chip, Field, Text, TimeField} from '../../../shared/ui';
+import {ChipGrid} from '../fields/ChipGrid';
 import {FormField} from '../fields/FormField';
 import type {FormPageProps} from '../formPageProps';
 
@@ -25,16 +26,18 @@ export const EveryNHoursPage = ({
         <FormField name="intervalHours">
           {({error}) => (
             <Field label={t('days.intervalHours')} error={error}>
-              <PresetChips
-                presets={INTERVAL_HOURS_OPTIONS.map(count => ({
-                  label: t('hourCount', {count}),
-                  value: count,
-                }))}
-                value={intervalHours}
-                onChange={hourCount =>
-                  setValues(applyHourlyInterval(hourCount, firstDoseTime))
-                }
-              />
+              <ChipGrid>
+                {INTERVAL_HOURS_OPTIONS.map(count => (
+                  <Chip
+                    key={count}
+                    label={t('days.hours', {count})}
+                    isSelected={count === intervalHours}
+                    onPress={() =>
+                      setValues(applyHourlyInterval(count, firstDoseTime))
+                    }
+                  />
+                ))}
+              </ChipGrid>
             </Field>
           )}
         </FormField>

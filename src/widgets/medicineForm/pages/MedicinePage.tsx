@@ -7,19 +7,15 @@ import {
 } from '../../../features/medicineForm/doseUnits';
 import type {MedicineFormValues} from '../../../features/medicineForm/formValues';
 import type {MedicineForm} from '../../../shared/api/types';
-import {
-  Card,
-  ChoiceCard,
-  ChoiceGrid,
-  FormTextField,
-  SectionTitle,
-} from '../../../shared/ui';
-import {medicineGlyphs} from '../../medicines/medicineGlyphs';
+import {FormTextField, SectionTitle} from '../../../shared/ui';
+import {ChipGrid} from '../fields/ChipGrid';
+import {FieldsCard} from '../fields/FieldsCard';
+import {MedicineFormTile} from '../fields/MedicineFormTile';
 import {NameSuggestions} from '../fields/NameSuggestions';
 import type {FormPageProps} from '../formPageProps';
 
 export const MedicinePage = ({values, setValues}: FormPageProps): ReactNode => {
-  const {t} = useTranslation(['medicineForm', 'dosage']);
+  const {t} = useTranslation('medicineForm');
   const {control, setFocus} = useFormContext<MedicineFormValues>();
   const [acceptedName, setAcceptedName] = useState(values.name);
 
@@ -36,7 +32,7 @@ export const MedicinePage = ({values, setValues}: FormPageProps): ReactNode => {
 
   return (
     <>
-      <Card>
+      <FieldsCard>
         <FormTextField
           control={control}
           name="name"
@@ -62,19 +58,18 @@ export const MedicinePage = ({values, setValues}: FormPageProps): ReactNode => {
           enterKeyHint="done"
           onFocus={() => setAcceptedName(values.name)}
         />
-      </Card>
+      </FieldsCard>
       <SectionTitle title={t('medicine.form')} />
-      <ChoiceGrid>
+      <ChipGrid>
         {MEDICINE_FORMS.map(form => (
-          <ChoiceCard
+          <MedicineFormTile
             key={form}
-            label={t(`dosage:form.${form}`)}
-            icon={medicineGlyphs[form]}
+            form={form}
             isSelected={form === values.form}
             onPress={() => selectForm(form)}
           />
         ))}
-      </ChoiceGrid>
+      </ChipGrid>
     </>
   );
 };

@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {formatWeekday} from '../../../features/medicines/describeSchedule';
 import {ISO_WEEKDAYS} from '../../../features/medicineForm/formValues';
 import {useDateTimeFormatter} from '../../../shared/store/hooks';
-import {Card, Chip, Field, Row} from '../../../shared/ui';
+import {Card, Chip, Field} from '../../../shared/ui';
+import {ChipGrid} from '../fields/ChipGrid';
 import {FormField} from '../fields/FormField';
 import type {FormPageProps} from '../formPageProps';
 
@@ -20,7 +21,7 @@ export const WeekdaysPage = ({values}: FormPageProps): ReactNode => {
             label={t(isWeekly ? 'days.weekly' : 'days.weekdays')}
             error={error}
           >
-            <Row wraps>
+            <ChipGrid>
               {ISO_WEEKDAYS.map(weekday => (
                 <Chip
                   key={weekday}
@@ -32,7 +33,7 @@ export const WeekdaysPage = ({values}: FormPageProps): ReactNode => {
                   }
                 />
               ))}
-            </Row>
+            </ChipGrid>
           </Field>
         )}
       </FormField>

@@ -4,6 +4,7 @@ import {Card} from '../../../shared/ui';
 import {CountField} from '../fields/CountField';
 import {DailyPresets} from '../fields/DailyPresets';
 import {EndFields} from '../fields/EndFields';
+import {FieldsCard} from '../fields/FieldsCard';
 import {StartDateField} from '../fields/StartDateField';
 import type {FormPageProps} from '../formPageProps';
 
@@ -46,10 +47,10 @@ export const CyclicPage = (props: FormPageProps): ReactNode => {
   const {t} = useTranslation('medicineForm');
   return (
     <>
-      <Card>
+      <FieldsCard>
         <CountField name="daysOn" label={t('days.daysOn')} />
         <CountField name="daysOff" label={t('days.daysOff')} />
-      </Card>
+      </FieldsCard>
       <FirstDayField {...props} />
     </>
   );

@@ -22,30 +22,43 @@ export const ReviewPage = (pageProps: FormPageProps): ReactNode => {
     [origin, values, data, now],
   );
   const props = {...pageProps, review};
-  // The rows that are most likely to need a change come first.
-  const isEdit = origin.kind === 'edit';
+  const stockCountCard = review.needsStockCount && (
+    <Card>
+      <StockCountField
+        doseUnit={values.doseUnit}
+        hint={t('stock.recountHint')}
+      />
+    </Card>
+  );
+
+  if (origin.kind !== 'edit') {
+    return (
+      <>
+        <ReviewBanner review={review} />
+        <SummaryCard {...props}>
+          {values.frequency !== 'asNeeded' && <FirstReminderRows {...props} />}
+          <EndAndStockRows {...props} />
+        </SummaryCard>
+        {stockCountCard}
+        <ListCard>
+          <StartRow {...props} />
+          <DosageRows {...props} />
+          <LabelRows {...props} />
+        </ListCard>
+      </>
+    );
+  }
   return (
     <>
       <ReviewBanner review={review} />
-      <SummaryCard {...props}>
-        {!isEdit && values.frequency !== 'asNeeded' && (
-          <FirstReminderRows {...props} />
-        )}
-        {isEdit ? <DosageRows {...props} /> : <EndAndStockRows {...props} />}
-      </SummaryCard>
+      <SummaryCard {...props} />
       <PlannedChangeCard {...props} />
       <DateQuestionCard {...props} />
-      {review.needsStockCount && (
-        <Card>
-          <StockCountField
-            doseUnit={values.doseUnit}
-            hint={t('stock.recountHint')}
-          />
-        </Card>
-      )}
+      {stockCountCard}
       <ListCard>
+        <DosageRows {...props} />
         <StartRow {...props} />
-        {isEdit ? <EndAndStockRows {...props} /> : <DosageRows {...props} />}
+        <EndAndStockRows {...props} />
         <LabelRows {...props} />
       </ListCard>
     </>

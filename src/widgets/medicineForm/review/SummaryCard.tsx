@@ -18,7 +18,7 @@ export const SummaryCard = ({
   const {forLabel} = useMemberLabels(data.member);
   const {dosage} = review.draft;
   return (
-    <Card style={styles.card}>
+    <Card style={Boolean(children) && styles.withRows}>
       <MedicineLabel
         medicine={{name: normalizeText(values.name), color: values.color}}
         form={dosage.form}
@@ -33,4 +33,4 @@ export const SummaryCard = ({
   );
 };
 
-const styles = StyleSheet.create({card: {paddingBottom: spacing.tiny}});
+const styles = StyleSheet.create({withRows: {paddingBottom: spacing.tiny}});

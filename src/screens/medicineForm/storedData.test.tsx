@@ -153,7 +153,7 @@ describe('an edit', () => {
 
   test('of the strength goes through the amount and asks for a stock count', async () => {
     const {store} = await renderEditForm({stockQty: 10});
-    await pressControl('Change: Name and strength');
+    await pressControl('Change: Medicine');
     await enterText('Strength (optional)', '850 mg');
     await pressControl('Next');
     await pressControl('Done');
