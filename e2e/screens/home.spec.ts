@@ -98,3 +98,22 @@ test('a member in another zone', async ({phone}) => {
   await phone.getControl('Snooze').waitFor();
   await phone.captureScreen('home-other-zone');
 });
+
+test('reminders are not set up', async ({phone}) => {
+  await phone.launchSeeded({
+    isReminderSetupComplete: false,
+    members: [{mutations: createMedicineAt('20:00')}],
+  });
+  await phone.captureScreen('home-banner');
+});
+
+test('a failed write', async ({phone}) => {
+  await phone.launchSeeded({members: [{mutations: createMedicineAt('08:00')}]});
+  await phone.page.evaluate(() => {
+    window.phoneControls.services.keyValueStorage.setMany = () =>
+      Promise.reject(new Error('simulated storage failure'));
+  });
+  await phone.pressControl('Taken');
+  await phone.getText(/^That was not saved/).waitFor();
+  await phone.captureScreen('home-save-failed');
+});

@@ -38,8 +38,16 @@ const createDose = (
   const {answer, localDate, doseTimeId} = occurrence;
   const unansweredStatus =
     now < scheduledAt + MISSED_AFTER_MS ? 'pending' : 'missed';
+  // Fields are listed because an object spread is slow without a JIT.
   return {
-    ...occurrence,
+    localDate,
+    timeOfDay: occurrence.timeOfDay,
+    doseTimeId,
+    doseQty: occurrence.doseQty,
+    doseUnit: occurrence.doseUnit,
+    strength: occurrence.strength,
+    form: occurrence.form,
+    answer,
     key: answer
       ? getAnsweredDoseKey(answer)
       : buildDoseKey(medicine.id, localDate, doseTimeId),

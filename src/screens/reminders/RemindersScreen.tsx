@@ -36,10 +36,7 @@ export const RemindersScreen = ({
     return (
       <Screen>
         {title}
-        <FirstMedicineCard
-          member={data.member}
-          title={t('list.noMedicinesTitle')}
-        />
+        <FirstMedicineCard member={data.member} />
       </Screen>
     );
   }

@@ -6,11 +6,10 @@ import {useTranslation} from 'react-i18next';
 import type {Member} from '../../shared/api/types';
 import {Button, EmptyState} from '../../shared/ui';
 
-type FirstMedicineCardProps = {member: Member; title: string};
+type FirstMedicineCardProps = {member: Member};
 
 export const FirstMedicineCard = ({
   member,
-  title,
 }: FirstMedicineCardProps): ReactNode => {
   const {t} = useTranslation('doses');
   const navigation = useNavigation();
@@ -18,7 +17,7 @@ export const FirstMedicineCard = ({
     <EmptyState
       icon={BellRing}
       color="violet"
-      title={title}
+      title={t('list.noMedicinesTitle')}
       message={t('list.noMedicinesMessage')}
     >
       <Button

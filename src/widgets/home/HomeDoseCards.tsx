@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {isSlotDue} from '../../features/doses/getHomeAgenda';
 import type {MemberData} from '../../features/entities/memberData';
 import {selectNow} from '../../shared/store/deviceSlice';
@@ -22,7 +21,6 @@ export const HomeDoseCards = ({
   data,
   banners,
 }: HomeDoseCardsProps): ReactNode => {
-  const {t} = useTranslation('home');
   const now = useAppSelector(selectNow);
   const {member} = data;
   const {cardSlots, todaySlots, nextSlot} = useHomeAgenda(data);
@@ -31,7 +29,7 @@ export const HomeDoseCards = ({
     return (
       <>
         {banners}
-        <FirstMedicineCard member={member} title={t('firstMedicine')} />
+        <FirstMedicineCard member={member} />
       </>
     );
   }

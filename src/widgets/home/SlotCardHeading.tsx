@@ -50,7 +50,7 @@ export const SlotCardHeading = ({
   };
 
   return (
-    <View>
+    <View style={styles.heading}>
       <Row wraps justify="space-between" style={styles.titleRow}>
         <Text role="heading" variant={isNarrow ? 'sectionTitle' : 'title'}>
           {time}
@@ -76,6 +76,7 @@ export const SlotCardHeading = ({
 };
 
 const styles = StyleSheet.create({
+  heading: {gap: spacing.tiny},
   // As tall as Undo, which replaces the badge.
   titleRow: {
     alignContent: 'center',

@@ -32,7 +32,7 @@ export const TodayStrip = ({
   const navigation = useNavigation();
   const now = useAppSelector(selectNow);
   const {formatTime, formatShortTime} = useDateTimeFormatter();
-  const {isNarrow} = useHomeLayout();
+  const usesRows = useHomeLayout().isNarrow || slots.length === 1;
 
   return (
     <View style={styles.strip}>
@@ -63,7 +63,7 @@ export const TodayStrip = ({
             }
             style={[
               styles.slot,
-              isNarrow && styles.halfWidth,
+              usesRows && styles.row,
               {backgroundColor: colors[background]},
             ]}
           >
@@ -75,7 +75,11 @@ export const TodayStrip = ({
               }
               color={foreground}
             />
-            <Text variant="bodyStrong" color={foreground}>
+            <Text
+              variant="bodyStrong"
+              color={foreground}
+              style={usesRows && layoutStyles.grow}
+            >
               {formatShortTime(timeOfDay)}
             </Text>
             <Text color={foreground}>{t(`strip.${status}`)}</Text>
@@ -96,5 +100,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
     borderRadius: radii.tile,
   },
-  halfWidth: {minWidth: '40%'},
+  row: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.gap,
+  },
 });
