@@ -20,7 +20,7 @@ const setPermissions = (phone: Phone, permissions: ReminderPermissions) =>
   );
 
 const captureWithText = async (phone: Phone, text: string, name: string) => {
-  await phone.getText(text).first().waitFor();
+  await phone.getText(text).first().scrollIntoViewIfNeeded();
   await phone.captureScreen(`reminderSettings-${name}`);
 };
 
@@ -36,7 +36,7 @@ test('reminder set-up', async ({phone}) => {
   await phone.pressControl('Turn on reminders');
   await captureWithText(phone, 'cannot ring yet', 'setup-denied');
   await setPermissions(phone, {notifications: true});
-  await captureWithText(phone, 'on the minute', 'setup-alarms');
+  await captureWithText(phone, 'Ring right on time', 'setup-alarms');
   await phone.pressControl('Not now');
   await captureWithText(phone, 'Show medicine names?', 'setup-names');
   await phone.pressControl('Done');
@@ -73,7 +73,7 @@ test('check my reminders', async ({phone}) => {
     sound: true,
     exactAlarms: true,
   });
-  await captureWithText(phone, 'Some reminders are not set', 'check-failed');
+  await captureWithText(phone, 'Some are not set', 'check-failed');
   await phone.pressControl(/Rings here/, 'switch');
   await captureWithText(phone, 'Nothing to ring for', 'check-empty');
 });
@@ -94,9 +94,11 @@ test('time-zone question', async ({phone}) => {
   });
   await phone.setTime(now);
   await captureWithText(phone, 'Kolkata time', 'zone-banner');
-  await phone.pressControl('Choose which to follow');
+  await phone.pressControl('Keep or change');
   await phone.pressControl('Save for me');
-  await captureWithText(phone, 'Choose one of the two', 'zone-required');
+  await captureWithText(phone, 'Choose one first', 'zone-required');
   await phone.pressControl(/^Keep London times/, 'radio');
   await phone.captureScreen('reminderSettings-zone-choice');
+  await phone.openRoute('ReminderCheck');
+  await captureWithText(phone, 'Follows London time', 'check-zones');
 });

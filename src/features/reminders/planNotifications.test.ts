@@ -118,7 +118,7 @@ describe('times', () => {
 
     expect(
       plan.filter(item => item.triggerAt === Date.parse('2027-03-28T01:30Z')),
-    ).toMatchObject([{body: '2 medicines are due. Tap to see them.'}]);
+    ).toMatchObject([{body: '2 medicines are due.'}]);
   });
 
   test('a snooze that ends before its slot removes none of its requests', async () => {
@@ -147,7 +147,7 @@ describe('text', () => {
 
     expect(request).toMatchObject({
       title: '8:00\u00A0AM medicines for Margaret',
-      body: '2 medicines are due. Tap to see them.',
+      body: '2 medicines are due.',
       actions: ['snooze'],
     });
   });
@@ -181,7 +181,7 @@ describe('text', () => {
     });
 
     expect(request).toMatchObject({
-      body: '10 medicines are due. Tap to see them.\nA, B, C, D, E, F, G, H, I, J',
+      body: '10 medicines are due.\nA, B, C, D, E, F, G, H, I, J',
       actions: ['snooze'],
     });
   });

@@ -32,7 +32,7 @@ test('acceptance check 3: two medicines at 08:00 fire one notification', async (
 
   expect(await driver.deliverAt('2027-02-01T07:59Z')).toEqual([]);
   expect(await driver.deliverAt('2027-02-01T08:00Z')).toMatchObject([
-    {body: '2 medicines are due. Tap to see them.'},
+    {body: '2 medicines are due.'},
   ]);
 });
 

@@ -20,24 +20,28 @@ const LAST_DOSE_SEARCH_DAY_COUNT = 7;
 // Two zones differ by at most 26 hours.
 const MAX_SHIFT_DAY_COUNT = 2;
 
-export type TimeZoneOutcome = {
+type TimeZoneOutcome = {
   lastTakenAt: number | null;
   nextReminderAt: number | null;
   /** Reminders that are still to come, and whose time has already passed in this zone. */
   passedReminderCount: number;
 };
 
+export const listMembersInOtherZones = (state: RootState): Member[] =>
+  listNotifiedMembers(state)
+    .map(data => data.member)
+    .filter(member => !isInDeviceTimeZone(state, member));
+
 /** Returns the first member for whom the phone's zone is new. */
 export const selectMemberWithTimeZoneQuestion = (
   state: RootState,
 ): Member | undefined =>
-  listNotifiedMembers(state).find(
-    ({member}) =>
-      !isInDeviceTimeZone(state, member) &&
-      !state.reminders.acknowledgedTimeZones[member.id]?.includes(
+  listMembersInOtherZones(state).find(
+    ({id}) =>
+      !state.reminders.acknowledgedTimeZones[id]?.includes(
         selectDeviceTimeZone(state),
       ),
-  )?.member;
+  );
 
 /**
  * Returns the members that came to differ from the phone's zone without the phone moving: a

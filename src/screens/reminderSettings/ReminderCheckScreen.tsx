@@ -18,6 +18,7 @@ import {MemberNotificationsRow} from '../../widgets/reminders/MemberNotification
 import {PermissionChecks} from '../../widgets/reminders/PermissionChecks';
 import {ScheduleStatusCard} from '../../widgets/reminders/ScheduleStatusCard';
 import {TestReminderCard} from '../../widgets/reminders/TestReminderCard';
+import {TimeZoneRows} from '../../widgets/reminders/TimeZoneRows';
 
 export const ReminderCheckScreen = (): ReactNode => {
   const {t} = useTranslation('reminders');
@@ -38,6 +39,7 @@ export const ReminderCheckScreen = (): ReactNode => {
               <MemberNotificationsRow key={id} memberId={id} title={name} />
             ))}
           </ListCard>
+          <TimeZoneRows />
         </>
       ) : (
         <Skeleton />

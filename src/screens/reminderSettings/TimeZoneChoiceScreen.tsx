@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import {uniq} from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';

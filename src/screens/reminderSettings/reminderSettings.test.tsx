@@ -119,7 +119,7 @@ test('the time-zone question states the gap and applies the choice', async () =>
   driver.services.deviceLocale.timeZone = 'America/New_York';
   await act(() => driver.setTime('2027-02-01T17:00Z'));
 
-  await pressControl('Choose which to follow');
+  await pressControl('Keep or change');
   await pressControl(
     'Use New York times. Last dose: Today at 3:02 AM. Next reminder: Today at 8:00 PM. Gap: 16 hours 58 minutes',
     'radio',

@@ -61,22 +61,19 @@ export const MedicineNamesStep = (): ReactNode => {
     });
 
   return (
-    <Screen
-      header={<BackBar />}
-      footer={
-        <Button
-          icon={Check}
-          label={t('common:actions.done')}
-          onPress={completeSetup}
-        />
-      }
-    >
+    <Screen header={<BackBar />}>
       <ScreenTitle
         title={t('setup.names.title')}
         subtitle={t('setup.names.message')}
       />
       <NamesOption areNamesShown={false} />
       <NamesOption areNamesShown />
+      {/* As a footer, the button would hide the second option on a small phone. */}
+      <Button
+        icon={Check}
+        label={t('common:actions.done')}
+        onPress={completeSetup}
+      />
     </Screen>
   );
 };

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {NotificationRequest} from '../../shared/services/ReminderScheduler';
 import {colors, radii, shadows, spacing} from '../../shared/theme';
-import {AppLogo, Row, Text} from '../../shared/ui';
+import {AppLogo, layoutStyles, Row, Text} from '../../shared/ui';
 
 type NotificationPreviewProps = Pick<
   NotificationRequest,
@@ -16,14 +16,15 @@ export const NotificationPreview = ({
   body,
   actions,
 }: NotificationPreviewProps): ReactNode => {
-  const {t} = useTranslation(['reminders', 'common']);
+  const {t} = useTranslation('reminders');
   return (
     <View style={styles.notification}>
       <Row style={styles.header}>
-        <AppLogo size={36} />
-        <Text color="textSecondary">{t('common:appName')}</Text>
+        <AppLogo size={48} />
+        <Text variant="bodyStrong" style={layoutStyles.fill}>
+          {title}
+        </Text>
       </Row>
-      <Text variant="bodyStrong">{title}</Text>
       <Text color="textSecondary">{body}</Text>
       <Row wraps style={styles.actions}>
         {actions.map(action => (
@@ -38,15 +39,14 @@ export const NotificationPreview = ({
 
 const styles = StyleSheet.create({
   notification: {
-    gap: 2,
+    gap: spacing.tiny,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.small,
-    paddingBottom: spacing.gap,
+    paddingVertical: spacing.gap,
     borderRadius: radii.field,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
   // The logo has a white margin of its own.
-  header: {gap: 2, marginLeft: -7},
+  header: {gap: 2, marginLeft: -9},
   actions: {columnGap: spacing.card, paddingTop: spacing.tiny},
 });

@@ -77,10 +77,7 @@ export const PermissionSettingsStep = ({
         />
       }
     >
-      <SystemSwitchPreview
-        title={t(`setup.${name}.settingsTitle`)}
-        label={t(`setup.${name}.switchLabel`)}
-      />
+      <SystemSwitchPreview label={t(`setup.${name}.switchLabel`)} />
     </SetupStep>
   );
 };

@@ -9,7 +9,8 @@ import {
   selectAreMedicineNamesShown,
   selectReminderSound,
 } from '../../features/reminders/remindersSlice';
-import {selectReminderProblem} from '../../features/reminders/selectors';
+import {selectScheduleStatus} from '../../features/reminders/reminderStatusSlice';
+import {selectMissingEssentialPermission} from '../../features/reminders/selectors';
 import {commitAction} from '../../shared/store/commitAction';
 import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
 import {ListCard, ListRow, SwitchRow, useSaveAction} from '../../shared/ui';
@@ -20,15 +21,17 @@ export const ReminderSettingsRows = (): ReactNode => {
   const dispatch = useAppDispatch();
   const sound = useAppSelector(selectReminderSound);
   const areNamesShown = useAppSelector(selectAreMedicineNamesShown);
-  const problem = useAppSelector(selectReminderProblem);
+  const missingPermission = useAppSelector(selectMissingEssentialPermission);
+  const schedule = useAppSelector(selectScheduleStatus);
+  const needsAttention = missingPermission || schedule?.hasFailed;
   const {runSave} = useSaveAction();
   return (
     <ListCard>
       <ListRow
         icon={BellRing}
-        iconColor={problem ? 'amber' : 'sky'}
+        iconColor={needsAttention ? 'amber' : 'sky'}
         title={t('check.title')}
-        subtitle={problem ? t('settings.checkNeeded') : undefined}
+        subtitle={needsAttention ? t('settings.checkNeeded') : undefined}
         onPress={() => navigation.navigate('ReminderCheck')}
       />
       <ListRow

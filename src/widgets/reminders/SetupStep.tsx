@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {radii, spacing, type IconColorName} from '../../shared/theme';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {colors, radii, spacing, type IconColorName} from '../../shared/theme';
 import {
   BackBar,
   Button,
@@ -11,6 +11,9 @@ import {
   ScreenTitle,
   type IconComponent,
 } from '../../shared/ui';
+
+// In a shorter window the icon would push the picture out of view.
+const MIN_WINDOW_HEIGHT_FOR_ICON = 760;
 
 type SetupStepProps = PropsWithChildren<{
   title: string;
@@ -32,6 +35,7 @@ export const SetupStep = ({
   children,
 }: SetupStepProps): ReactNode => {
   const {t} = useTranslation();
+  const {height} = useWindowDimensions();
   return (
     <Screen
       header={
@@ -49,9 +53,11 @@ export const SetupStep = ({
       <ScreenTitle title={title} subtitle={message} />
       <View aria-hidden style={styles.picture}>
         <GradientFill />
-        <View style={styles.icon}>
-          <IconTile icon={icon} color={iconColor} size={88} />
-        </View>
+        {height >= MIN_WINDOW_HEIGHT_FOR_ICON && (
+          <View style={styles.icon}>
+            <IconTile icon={icon} color={iconColor} size={88} />
+          </View>
+        )}
         {children}
       </View>
     </Screen>
@@ -66,6 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.section,
     borderRadius: radii.card,
+    backgroundColor: colors.accent,
     overflow: 'hidden',
   },
   icon: {alignSelf: 'center', transform: [{rotate: '-6deg'}]},

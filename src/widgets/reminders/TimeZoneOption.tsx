@@ -10,7 +10,7 @@ import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
 import {colors, radii, spacing} from '../../shared/theme';
 import {getTimeZoneCity} from '../../shared/time';
-import {Badge, DividedList, Row, Text} from '../../shared/ui';
+import {Badge, DividedList, Text} from '../../shared/ui';
 import {OptionCard} from './OptionCard';
 import {useDeviceTimeFormatter} from './useDeviceTimeFormatter';
 
@@ -69,26 +69,26 @@ export const TimeZoneOption = ({
       ]).join('. ')}
       {...optionProps}
     >
+      {warning && <Badge tone="warning" icon={TriangleAlert} label={warning} />}
       <View style={styles.details}>
         <DividedList>
           {details.map(({label, value}) => (
-            <Row key={label} wraps justify="space-between" style={styles.row}>
+            <View key={label} style={styles.row}>
               <Text color="textSecondary">{label}</Text>
-              <Text variant="bodyStrong">{value}</Text>
-            </Row>
+              <Text variant="itemTitle">{value}</Text>
+            </View>
           ))}
         </DividedList>
       </View>
-      {warning && <Badge tone="warning" icon={TriangleAlert} label={warning} />}
     </OptionCard>
   );
 };
 
 const styles = StyleSheet.create({
   details: {
-    paddingHorizontal: spacing.gap,
+    paddingHorizontal: spacing.gutter,
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },
-  row: {rowGap: 0, paddingVertical: spacing.small},
+  row: {paddingVertical: spacing.small},
 });
