@@ -34,7 +34,7 @@ export const SimulatedCameraView = (props: CameraViewProps): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  table: {flex: 1, padding: 32, backgroundColor: '#7A5C44'},
+  table: {flex: 1, padding: 40, backgroundColor: '#7A5C44'},
   dimmed: {opacity: 0.85},
   page: {flex: 1, transform: [{rotate: '-2deg'}]},
 });

@@ -23,14 +23,13 @@ const sortRecords = weakMapMemoize((table: MemberData['records']) =>
 export const listRecords = (data: MemberData): MedicalRecord[] =>
   sortRecords(data.records);
 
-// Two phones can add pages with the same order; the id sorts them alike on both.
 const groupPagesByRecord = weakMapMemoize((table: MemberData['recordPages']) =>
-  groupBy(sortBy(Object.values(table), ['order', 'id']), page => page.recordId),
+  groupBy(Object.values(table), page => page.recordId),
 );
 
-const NO_PAGES: RecordPage[] = [];
-
+// Two phones can add pages with the same order; the id sorts them alike on both.
 export const listRecordPages = (
   data: MemberData,
   recordId: string,
-): RecordPage[] => groupPagesByRecord(data.recordPages)[recordId] ?? NO_PAGES;
+): RecordPage[] =>
+  sortBy(groupPagesByRecord(data.recordPages)[recordId] ?? [], ['order', 'id']);

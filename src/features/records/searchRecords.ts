@@ -4,9 +4,14 @@ import type {MedicalRecord, RecordType} from '../../shared/api/types';
 
 export type RecordFilter = {query: string; type: RecordType | null};
 
+// `deburr` loops over every character in JavaScript, so it is given only those that need it.
+const NON_ASCII_RUN = /[^ -~]+/g;
+
 /** Ignores case, accents, spacing and the punctuation in "Dr. O’Neill". */
 export const normalizeSearchText = (text: string): string =>
-  deburr(text.toLowerCase())
+  text
+    .toLowerCase()
+    .replace(NON_ASCII_RUN, deburr)
     .replace(/['‘’]/g, '')
     .replace(/[\s.,-]+/g, ' ')
     .trim();

@@ -46,8 +46,9 @@ export const RecordDetailScreen = ({
   }
 
   const deleteAndClose = async () => {
-    await dispatch(deleteRecord(memberId, recordId));
+    // Leaving first keeps RemovedItemScreen out of the closing animation.
     navigation.goBack();
+    await dispatch(deleteRecord(memberId, recordId));
     showToast({tone: 'success', message: t('detail.deleted')});
   };
 

@@ -2,7 +2,6 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps} from '@react-navigation/native';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
 import Plus from 'lucide-react-native/icons/plus';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectSelectedMemberData} from '../../features/members/selectors';
@@ -59,7 +58,6 @@ export const RecordsScreen = ({
           <Button label={t('list.addFirst')} onPress={openForm} />
           <Button
             variant="secondary"
-            icon={ScanLine}
             label={t('scan.title')}
             onPress={() => navigation.navigate('Scan', {memberId})}
           />

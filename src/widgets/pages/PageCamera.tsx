@@ -9,6 +9,7 @@ import {CapturedPage} from './CapturedPage';
 import {CaptureReviewActions} from './CaptureReviewActions';
 import {DarkScreen, DarkScreenMessage} from './DarkScreen';
 import {FileRefusalBanner} from './FileRefusalBanner';
+import {FrameGuide} from './FrameGuide';
 import {usePageCamera} from './usePageCamera';
 import type {PageDraft} from './usePageDraft';
 
@@ -99,6 +100,7 @@ export const PageCamera = ({
         isTorchOn={camera.isTorchOn && !pageInReview}
         onStatusChange={camera.setStatus}
       />
+      {state === 'ready' && <FrameGuide />}
       {pageInReview && <CapturedPage page={pageInReview} label={pageLabel} />}
       {(isBlocked || draft.refusals.length > 0) && (
         <DarkScreenMessage>

@@ -9,6 +9,7 @@ import {
   Button,
   Icon,
   layoutStyles,
+  ProgressBar,
   Row,
   Text,
   Touchable,
@@ -40,11 +41,17 @@ export const PageRow = ({
           {!isCover && <PageThumbnail page={page} size="small" />}
           <View style={layoutStyles.fill}>
             <Text variant="itemTitle">{title}</Text>
-            <PageStatusLabel transfer={transfer} />
+            <PageStatusLabel
+              status={transfer.status}
+              text={transfer.statusText}
+            />
           </View>
           <Icon icon={ChevronRight} color="textSecondary" />
         </Row>
       </Touchable>
+      {transfer.fraction !== undefined && (
+        <ProgressBar fraction={transfer.fraction} />
+      )}
       {transfer.failureText !== undefined && (
         <>
           <Text color="textSecondary">{transfer.failureText}</Text>

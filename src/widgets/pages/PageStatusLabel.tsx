@@ -4,17 +4,10 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {PageStatus} from '../../features/pages/pageStatus';
 import {spacing, type ColorName} from '../../shared/theme';
-import {
-  Icon,
-  ProgressBar,
-  Row,
-  Text,
-  type IconComponent,
-} from '../../shared/ui';
-import type {PageTransferState} from './usePageTransferState';
+import {Icon, Row, Text, type IconComponent} from '../../shared/ui';
 
 const STATUS_APPEARANCES: Record<
   PageStatus,
@@ -30,26 +23,24 @@ const STATUS_APPEARANCES: Record<
   remoteUploadPending: {icon: Smartphone, color: 'textSecondary'},
 };
 
-type PageStatusLabelProps = {transfer: PageTransferState};
+type PageStatusLabelProps = {status: PageStatus; text: string};
 
 export const PageStatusLabel = ({
-  transfer: {status, statusText, fraction},
+  status,
+  text,
 }: PageStatusLabelProps): ReactNode => {
   const {icon, color} = STATUS_APPEARANCES[status];
   return (
-    <View style={styles.compact}>
-      <Row style={styles.compact}>
-        <Icon icon={icon} color={color} size={22} />
-        <Text color={color} style={styles.text}>
-          {statusText}
-        </Text>
-      </Row>
-      {fraction !== undefined && <ProgressBar fraction={fraction} />}
-    </View>
+    <Row style={styles.row}>
+      <Icon icon={icon} color={color} size={22} />
+      <Text color={color} style={styles.text}>
+        {text}
+      </Text>
+    </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  compact: {gap: spacing.small},
+  row: {gap: spacing.small},
   text: {flexShrink: 1},
 });

@@ -40,8 +40,10 @@ export const PageViewer = ({
   const {t} = useTranslation('pages');
   const uri = useAppSelector(state => selectPageUri(state, page.id));
   const [zoom, setZoom] = useState(MIN_ZOOM);
-  const title = t('pageOfCount', {pageNumber: pageIndex + 1, pageCount});
   const hasSeveralPages = pageCount > 1;
+  const title = hasSeveralPages
+    ? t('pageOfCount', {pageNumber: pageIndex + 1, pageCount})
+    : t(page.mimeType === 'application/pdf' ? 'pdf' : 'photo');
 
   const changeZoom = (offset: number) =>
     setZoom(clamp(zoom + offset, MIN_ZOOM, MAX_ZOOM));

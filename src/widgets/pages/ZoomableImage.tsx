@@ -8,11 +8,12 @@ import {
   type SwipeDirection,
 } from 'react-native-zoom-toolkit';
 import {layoutStyles} from '../../shared/ui';
-import {MAX_ZOOM} from './zoomLevels';
+import {MAX_ZOOM, MIN_ZOOM} from './zoomLevels';
 
 // An image is decoded at its layout size. Laying it out larger keeps small print sharp when zoomed.
 const DECODE_SCALE = 3;
 const DEFAULT_ASPECT_RATIO = 3 / 4;
+const TOP_LEFT = {x: 0, y: 0};
 
 export type ZoomableImageProps = {
   uri: string;
@@ -40,8 +41,13 @@ export const ZoomableImage = ({
   const size = frame && fitContainer(aspectRatio, frame);
 
   useEffect(() => {
-    if (zoomRef.current?.getState().scale !== zoom) {
-      zoomRef.current?.zoom(zoom);
+    const currentZoom = zoomRef.current?.getState().scale;
+    if (currentZoom !== zoom) {
+      // The first step keeps the start of the text in view; later ones keep the centre.
+      zoomRef.current?.zoom(
+        zoom,
+        currentZoom === MIN_ZOOM ? TOP_LEFT : undefined,
+      );
     }
   }, [zoom]);
 

@@ -10,6 +10,7 @@ import type {MedicalRecord} from '../../shared/api/types';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
 import {colors, radii, spacing} from '../../shared/theme';
 import {Divider, Icon, layoutStyles, Text, Touchable} from '../../shared/ui';
+import {PageStatusLabel} from '../pages/PageStatusLabel';
 import {PageThumbnail} from '../pages/PageThumbnail';
 import {recordTypeColors} from './recordTypeColors';
 
@@ -58,12 +59,12 @@ export const RecordRow = ({
           <Text color="textSecondary">{summary}</Text>
           {provider ? <Text color="textSecondary">{provider}</Text> : null}
           {warning ? (
-            <Text variant="bodyStrong" color="danger">
-              {warning}
-            </Text>
+            <PageStatusLabel status="uploadFailed" text={warning} />
           ) : null}
         </View>
-        <Icon icon={ChevronRight} color="textSecondary" />
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} color="textSecondary" />
+        </View>
       </Touchable>
     </View>
   );
@@ -81,6 +82,8 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
+  // The glyph is much narrower than its box, and large text needs that width.
+  chevron: {marginLeft: -spacing.gap, marginRight: -spacing.small},
   row: {
     flexDirection: 'row',
     alignItems: 'center',
