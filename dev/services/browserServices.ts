@@ -4,6 +4,7 @@ import {FakeReminderScheduler} from '../../test/fakes/FakeReminderScheduler';
 import {DEV_API_URL} from '../fetchSentCodes';
 import {AdjustableClock} from './AdjustableClock';
 import {BrowserDeviceLocale} from './BrowserDeviceLocale';
+import {browserFontReader} from './browserFontReader';
 import {browserKeyValueStorage, browserTokenStorage} from './browserStorage';
 import {createBrowserFileServices} from './createBrowserFileServices';
 
@@ -33,6 +34,7 @@ export const browserServices = {
   clock,
   crashReporter: {reportError: (error: unknown): void => console.error(error)},
   deviceLocale: new BrowserDeviceLocale(),
+  fontReader: browserFontReader,
   keyValueStorage: browserKeyValueStorage,
   networkMonitor,
   reminderScheduler: new FakeReminderScheduler(clock),

@@ -5,6 +5,7 @@ import {createNativeNetworkMonitor} from './createNativeNetworkMonitor';
 import {createNativeTokenStorage} from './createNativeTokenStorage';
 import {createNativeFileServices} from './files/createNativeFileServices';
 import {nativeDeviceLocale} from './nativeDeviceLocale';
+import {nativeFontReader} from './nativeFontReader';
 import {nativeKeyValueStorage} from './nativeKeyValueStorage';
 import {notifeeReminderScheduler} from './notifications/notifeeReminderScheduler';
 
@@ -20,6 +21,7 @@ export const createNativeServices = (): Services => {
     clock: {getTime: () => Date.now()},
     crashReporter,
     deviceLocale: nativeDeviceLocale,
+    fontReader: nativeFontReader,
     keyValueStorage: nativeKeyValueStorage,
     networkMonitor: createNativeNetworkMonitor(),
     reminderScheduler: notifeeReminderScheduler,

@@ -3,6 +3,7 @@ import {createFakeFileServices} from './createFakeFileServices';
 import {FakeClock} from './FakeClock';
 import {FakeCrashReporter} from './FakeCrashReporter';
 import {FakeDeviceLocale} from './FakeDeviceLocale';
+import {FakeFontReader} from './FakeFontReader';
 import {FakeKeyValueStorage} from './FakeKeyValueStorage';
 import {FakeNetworkMonitor} from './FakeNetworkMonitor';
 import {FakeReminderScheduler} from './FakeReminderScheduler';
@@ -28,6 +29,7 @@ export const createFakeServices = (now = '2027-02-01T07:00Z') => {
     clock,
     crashReporter: new FakeCrashReporter(),
     deviceLocale: new FakeDeviceLocale(),
+    fontReader: new FakeFontReader(),
     keyValueStorage: new FakeKeyValueStorage(),
     networkMonitor: new FakeNetworkMonitor(false),
     reminderScheduler: new FakeReminderScheduler(clock),

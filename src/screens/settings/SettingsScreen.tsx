@@ -1,4 +1,5 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
@@ -23,7 +24,7 @@ import {BackupStatusCard} from '../../widgets/sync/BackupStatusCard';
 export const SettingsScreen = ({
   navigation,
 }: ScreenProps<'Settings'>): ReactNode => {
-  const {t} = useTranslation('settings');
+  const {t} = useTranslation(['settings', 'summary']);
   const textSize = useAppSelector(selectTextSize);
   return (
     <Screen header={<BackBar />}>
@@ -61,6 +62,12 @@ export const SettingsScreen = ({
 
       <SectionTitle title={t('sections.account')} />
       <ListCard>
+        <ListRow
+          icon={FileDown}
+          iconColor="sky"
+          title={t('summary:export.title')}
+          onPress={() => navigation.navigate('ExportData')}
+        />
         <ListRow
           icon={LogOut}
           iconColor="amber"

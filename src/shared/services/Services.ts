@@ -10,6 +10,7 @@ import type {
   TokenStorage,
 } from './deviceServices';
 import type {FileServices} from './fileServices';
+import type {FontReader} from './FontReader';
 import type {ReminderScheduler} from './ReminderScheduler';
 
 /** Everything that the app needs from its platform. An entry point creates it. */
@@ -18,6 +19,7 @@ export type Services = FileServices & {
   clock: Clock;
   crashReporter: CrashReporter;
   deviceLocale: DeviceLocale;
+  fontReader: FontReader;
   keyValueStorage: KeyValueStorage;
   networkMonitor: NetworkMonitor;
   reminderScheduler: ReminderScheduler;

@@ -1,0 +1,50 @@
+import {PDFDocument} from '@cantoo/pdf-lib';
+import fontkit from '@pdf-lib/fontkit';
+import {i18n} from '../../../shared/i18n';
+import type {FontReader} from '../../../shared/services/FontReader';
+import {fonts} from '../../../shared/theme';
+import {formatDocumentText, type SummaryDocument} from '../summaryDocument';
+import {PdfTypeface} from './PdfTypeface';
+import {PdfWriter} from './PdfWriter';
+import {listUnprintableWords} from './printableText';
+
+type SummaryPdf = {
+  bytes: Uint8Array;
+  /** The words that hold a bracketed substitute for a character that the font lacks. */
+  unprintableWords: string[];
+};
+
+export const renderSummaryPdf = async (
+  document: SummaryDocument,
+  fontReader: FontReader,
+): Promise<SummaryPdf> => {
+  const pdf = await PDFDocument.create();
+  pdf.registerFontkit(fontkit);
+  pdf.setTitle(i18n.t('summary:share.fileTitle', {name: document.personName}));
+  pdf.setLanguage(i18n.language);
+  const embedTypeface = async (fontName: string) =>
+    new PdfTypeface(await pdf.embedFont(await fontReader.readFont(fontName)));
+  const regular = await embedTypeface(fonts.regular);
+  const writer = new PdfWriter(pdf, {
+    regular,
+    bold: await embedTypeface(fonts.bold),
+  });
+  const unprintableWords = listUnprintableWords(
+    formatDocumentText(document),
+    regular.characterSet,
+  );
+
+  for (const {title, tables} of document.sections) {
+    writer.addPage();
+    writer.writeParagraph(title, 'heading');
+    writer.writeParagraph(document.personName, 'title');
+    writer.writeParagraph(document.timestamp, 'body');
+    writer.writeParagraph(document.note, 'note');
+    if (unprintableWords.length > 0) {
+      writer.writeParagraph(i18n.t('summary:pdf.substitutionNote'), 'name');
+    }
+    tables.forEach(table => writer.writeTable(table));
+  }
+  writer.writeFooters(`${document.personName}\n${document.timestamp}`);
+  return {bytes: await pdf.save(), unprintableWords};
+};

@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {MemberData} from '../../features/entities/memberData';
+import {getDoctorSummary} from '../../features/summary/doctorSummary';
+import {useDateTimeFormatter} from '../../shared/store/hooks';
+import {
+  Card,
+  DetailRow,
+  ListCard,
+  ListRow,
+  ScreenTitle,
+  SectionTitle,
+  Text,
+} from '../../shared/ui';
+import {useMemberTime} from '../doses/useMemberTime';
+import {AdherenceFigure} from '../insights/AdherenceFigure';
+import {MedicineGroupCard} from './MedicineGroupCard';
+import {SummaryLinks} from './SummaryLinks';
+
+type SummaryContentProps = {data: MemberData};
+
+export const SummaryContent = ({data}: SummaryContentProps): ReactNode => {
+  const {t} = useTranslation('summary');
+  const navigation = useNavigation();
+  const formatter = useDateTimeFormatter();
+  const {now, localNow, getZoneNote} = useMemberTime(data.member);
+  const summary = useMemo(
+    () => getDoctorSummary(data, now, formatter),
+    [data, now, formatter],
+  );
+  const memberId = data.member.id;
+  const isInOtherTimeZone = getZoneNote(localNow) !== null;
+
+  return (
+    <>
+      <ScreenTitle
+        overline={t('title')}
+        title={data.member.name}
+        subtitle={
+          isInOtherTimeZone
+            ? `${summary.timestamp}. ${summary.timeZoneNote}`
+            : summary.timestamp
+        }
+      />
+      <ListCard>
+        {summary.profile.map(field => (
+          <DetailRow key={field.label} {...field} />
+        ))}
+        <ListRow
+          icon={Pencil}
+          title={t('profile.edit')}
+          onPress={() => navigation.navigate('MemberForm', {memberId})}
+        />
+      </ListCard>
+      {summary.medicineGroups.map(group => (
+        <MedicineGroupCard key={group.title} group={group} />
+      ))}
+      <SectionTitle title={t('adherence')} />
+      <Card>
+        <AdherenceFigure
+          adherence={summary.adherence}
+          listParams={{memberId, startDate: summary.adherenceStartDate}}
+        />
+      </Card>
+      <SummaryLinks memberId={memberId} summary={summary} />
+      <Text color="textSecondary" align="center">
+        {t('disclaimer')}
+      </Text>
+    </>
+  );
+};
