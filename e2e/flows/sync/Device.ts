@@ -8,6 +8,7 @@ import {requestCode, signIn} from '../../../src/features/session/signIn';
 import {calculateStock} from '../../../src/features/stock/calculateStock';
 import {syncNow} from '../../../src/features/sync/syncNow';
 import type {DoseEvent, Mutation} from '../../../src/shared/api/types';
+import {FakeFontReader} from '../../../test/fakes/FakeFontReader';
 import {FakeKeyValueStorage} from '../../../test/fakes/FakeKeyValueStorage';
 import {FakeNetworkMonitor} from '../../../test/fakes/FakeNetworkMonitor';
 import {FakeTokenStorage} from '../../../test/fakes/FakeTokenStorage';
@@ -47,6 +48,7 @@ export class Device {
     this.services = {
       ...this.services,
       apiTransport: {...apiTransport},
+      fontReader: new FakeFontReader(),
       keyValueStorage: new FakeKeyValueStorage(),
       networkMonitor: new FakeNetworkMonitor(isOnline),
       tokenStorage: new FakeTokenStorage(),

@@ -6,6 +6,7 @@ import {FakeCrashReporter} from '../../../test/fakes/FakeCrashReporter';
 import {FakeDeviceLocale} from '../../../test/fakes/FakeDeviceLocale';
 import {FakeFilePicker} from '../../../test/fakes/FakeFilePicker';
 import {FakeFileSharer} from '../../../test/fakes/FakeFileSharer';
+import {FakeFontReader} from '../../../test/fakes/FakeFontReader';
 import {FakeKeyValueStorage} from '../../../test/fakes/FakeKeyValueStorage';
 import {FakeNetworkMonitor} from '../../../test/fakes/FakeNetworkMonitor';
 import {FakePageFileStorage} from '../../../test/fakes/FakePageFileStorage';
@@ -58,6 +59,7 @@ export const createDeviceServices = (sendRequest: SendRequest) => {
     deviceLocale: new FakeDeviceLocale(),
     filePicker: new FakeFilePicker(pageFileStorage),
     fileSharer: new FakeFileSharer(pageFileStorage),
+    fontReader: new FakeFontReader(),
     keyValueStorage: new FakeKeyValueStorage(),
     networkMonitor: new FakeNetworkMonitor(true),
     pageFileStorage,
