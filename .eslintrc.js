@@ -7,7 +7,7 @@ const FEATURE_LAYERS = [
   ['stock'],
   ['medicineChanges'],
   ['medicineForm', 'reminders', 'insights', 'sync'],
-  ['family', 'session', 'summary'],
+  ['dataExport', 'family', 'session', 'summary'],
 ].map(names => names.map(name => `features/${name}`));
 
 const listLayerZones = layers =>

@@ -34,7 +34,7 @@ export const MemberLabel = ({
         </Text>
       </View>
       <View style={layoutStyles.fill}>
-        <Text variant="heading">{member.name}</Text>
+        <Text variant="itemTitle">{member.name}</Text>
         <Text color="textSecondary">{describeRelation(member, userId)}</Text>
       </View>
       {children}
