@@ -18,6 +18,13 @@ import {selectMembers} from '../../features/members/selectors';
 
 const PARENT = {id: 'parent-id', name: 'Mary Ann', relation: 'parent'} as const;
 
+const JOINED_MEMBER = {
+  ...PARENT,
+  ownerUserId: PEER_USER_ID,
+  linkStatus: 'linked',
+  link: createMemberLink({linkedUserId: USER_ID, isLinkedUserPatient: true}),
+} as const;
+
 const openNewMemberForm = async () => {
   const app = await renderApp();
   await pressControl('Family');
@@ -110,24 +117,7 @@ test('offers no deletion for the own member', async () => {
 });
 
 test('hides the empty own member of a patient who joined', async () => {
-  const link = createMemberLink({
-    linkedUserId: USER_ID,
-    isLinkedUserPatient: true,
-  });
-
-  const {store} = await renderApp({
-    members: [
-      {},
-      {
-        member: {
-          ...PARENT,
-          ownerUserId: PEER_USER_ID,
-          linkStatus: 'linked',
-          link,
-        },
-      },
-    ],
-  });
+  const {store} = await renderApp({members: [{}, {member: JOINED_MEMBER}]});
 
   expect(selectMembers(store.getState()).map(member => member.name)).toEqual([
     'Mary Ann',
@@ -159,4 +149,24 @@ test('explains that a sign-in code is not a family code', async () => {
   expect(
     await screen.findByText(/It is not the 6-digit code/),
   ).toBeOnTheScreen();
+});
+
+test('rings once for a medicine on both own members after the duplicate is stopped', async () => {
+  const {services} = await renderApp({
+    members: [
+      {mutations: createMedicineMutations()},
+      {member: JOINED_MEMBER, mutations: createMedicineMutations()},
+    ],
+  });
+
+  await pressControl('Use the family’s list for these');
+
+  await waitFor(async () => {
+    const requests = await services.reminderScheduler.listPending();
+    expect(
+      requests.filter(
+        request => request.triggerAt === Date.parse('2027-02-01T08:00Z'),
+      ),
+    ).toHaveLength(1);
+  });
 });
