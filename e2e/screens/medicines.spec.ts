@@ -89,7 +89,7 @@ test('a hospital stay', async ({phone}) => {
   await phone.captureScreen('medicines-detail-paused');
   await phone.pressControl('Resume');
   await phone.captureScreen('medicines-resume-one');
-  await phone.pressControl('Resume this medicine');
+  await phone.pressControl('Yes, resume it');
   await phone.getControl(/^Pause, /).waitFor();
   await phone.pressControl('Back');
   await phone.pressControl('Past', 'tab');

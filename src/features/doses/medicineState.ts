@@ -17,7 +17,7 @@ import {
 import {listVersionPeriods} from './listVersionPeriods';
 import {iterateOccurrences, SEARCH_DAY_COUNT} from './upcomingOccurrences';
 
-export type MedicineStatus =
+type MedicineStatus =
   'taking' | 'notStarted' | 'paused' | 'stopped' | 'finished';
 
 export type MedicineState = VersionTimeline & {

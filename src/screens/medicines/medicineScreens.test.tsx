@@ -88,7 +88,7 @@ describe('medicine detail', () => {
     await pressControl('Past', 'tab');
     await pressControl(METFORMIN_CARD);
     await pressControl('Start again');
-    await pressControl('Resume this medicine');
+    await pressControl('Yes, resume it');
     await screen.findByText('The medicine is resumed.');
     expect(listStatuses()).toEqual(['Metformin taking']);
   });

@@ -1,5 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type {ComponentProps, ReactNode} from 'react';
@@ -50,8 +50,8 @@ export const MedicineStatusBadge = ({
         };
       case 'finished':
         return {
-          tone: 'success',
-          icon: CircleCheck,
+          tone: 'neutral',
+          icon: CalendarCheck,
           label: t('status.finished'),
         };
       case 'taking':
