@@ -5,6 +5,8 @@ import {selectSelectedMemberData} from '../../features/members/selectors';
 import {useAppSelector} from '../../shared/store/hooks';
 import {colors, spacing} from '../../shared/theme';
 import {GradientFill, LightStatusBar} from '../../shared/ui';
+import {LinkRequestBanners} from '../../widgets/family/LinkRequestBanners';
+import {PeerDeliveryBanner} from '../../widgets/family/PeerDeliveryBanner';
 import {AsNeededSection} from '../../widgets/home/AsNeededSection';
 import {FirstRecordButton} from '../../widgets/home/FirstRecordButton';
 import {HomeDoseCards} from '../../widgets/home/HomeDoseCards';
@@ -32,6 +34,7 @@ export const HomeScreen = (): ReactNode => {
       <ScrollView bounces={false}>
         <HomeHeader member={data.member} />
         <View key={data.member.id} style={styles.content}>
+          <LinkRequestBanners />
           <ScheduleConflictBanner data={data} />
           <HomeDoseCards
             data={data}
@@ -45,6 +48,7 @@ export const HomeScreen = (): ReactNode => {
             }
           />
           <RecentChangeBanner data={data} />
+          <PeerDeliveryBanner member={data.member} />
           <AsNeededSection data={data} />
           <FirstRecordButton data={data} />
           <HomeTiles data={data} />
