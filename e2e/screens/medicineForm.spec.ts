@@ -7,6 +7,7 @@ import {
   createMedicineMutations,
   createSchedule,
 } from '../../test/factories/medicines';
+import {addMedicine} from '../addMedicine';
 import {expect, test} from '../fixtures';
 import type {Phone} from '../Phone';
 
@@ -170,8 +171,14 @@ test('amounts that vary', async ({phone}) => {
 });
 
 test('a name that is already on the list', async ({phone}) => {
-  await launchWithMetformin(phone);
-  await phone.openRoute('MedicineForm', {memberId: MEMBER_ID});
+  await openAddForm(phone);
+  await addMedicine(phone, {
+    name: 'Metformin',
+    strength: '500 mg',
+    stockQty: 10,
+  });
+  await phone.getText('is saved').waitFor({state: 'hidden'});
+  await phone.openRoute('MedicineForm', {memberId: PARENT_MEMBER_ID});
   await submitName(phone, 'metformin');
   await captureWhenShown(phone, 'already on the list', 'same-name');
 });

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
 import type {MedicineFormValues} from '../../features/medicineForm/formValues';
 import {
@@ -11,6 +11,7 @@ import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
 import {Button, useSaveAction} from '../../shared/ui';
 import {useMemberLabels} from '../members/useMemberLabels';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import type {FormPageProps} from './formPageProps';
 import type {FormPages} from './useFormPages';
 
@@ -28,9 +29,11 @@ export const SaveButton = ({
   const {setError} = useFormContext<MedicineFormValues>();
   const {saveLabel} = useMemberLabels(data.member);
   const {runSave, isSaving} = useSaveAction();
+  // The button can be tapped again while its screen is closing.
+  const isSaved = useRef(false);
 
   const submitReview = async () => {
-    if (!(await pages.validatePage())) {
+    if (isSaved.current || !(await pages.validatePage())) {
       return;
     }
     const review = createReview(origin, values, {data, now});
@@ -40,15 +43,19 @@ export const SaveButton = ({
       return;
     }
     await dispatch(saveMedicine(data.member.id, origin, review.draft.values));
+    isSaved.current = true;
     onSaved();
   };
 
+  // Save appears where Next was, so a double tap on Next would skip the review.
   return (
-    <Button
-      icon={Check}
-      label={saveLabel}
-      isLoading={isSaving}
-      onPress={() => runSave(submitReview)}
-    />
+    <DoubleTapGuard>
+      <Button
+        icon={Check}
+        label={saveLabel}
+        isLoading={isSaving}
+        onPress={() => runSave(submitReview)}
+      />
+    </DoubleTapGuard>
   );
 };

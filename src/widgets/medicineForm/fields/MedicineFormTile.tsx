@@ -12,7 +12,7 @@ type MedicineFormTileProps = {
   onPress: () => void;
 };
 
-/** Half the height of a `ChoiceCard`, so that all seven forms show without scrolling. */
+/** Half the height of a `ChoiceCard`, since there are seven forms to choose from. */
 export const MedicineFormTile = ({
   form,
   isSelected,
