@@ -5,6 +5,7 @@ import {selectSelectedMemberData} from '../../features/members/selectors';
 import {useAppSelector} from '../../shared/store/hooks';
 import {colors, spacing} from '../../shared/theme';
 import {GradientFill, LightStatusBar} from '../../shared/ui';
+import {DuplicatedMedicinesBanner} from '../../widgets/family/DuplicatedMedicinesBanner';
 import {LinkRequestBanners} from '../../widgets/family/LinkRequestBanners';
 import {PeerDeliveryBanner} from '../../widgets/family/PeerDeliveryBanner';
 import {AsNeededSection} from '../../widgets/home/AsNeededSection';
@@ -35,6 +36,7 @@ export const HomeScreen = (): ReactNode => {
         <HomeHeader member={data.member} />
         <View key={data.member.id} style={styles.content}>
           <LinkRequestBanners />
+          <DuplicatedMedicinesBanner />
           <ScheduleConflictBanner data={data} />
           <HomeDoseCards
             data={data}
