@@ -3,11 +3,13 @@ import {createSamplePdf} from '../../dev/files/createSamplePdf';
 import {samplePages} from '../../dev/files/samplePages';
 import {pageFileStored} from '../../src/features/pages/pageFilesSlice';
 import {
+  transferEnded,
   transferFailed,
   transferProgressed,
 } from '../../src/features/pages/pageTransfersSlice';
 import {MEMBER_ID} from '../../test/factories/accounts';
-import {PDF_BYTES} from '../../test/factories/fileContents';
+import {createBytes, PDF_BYTES} from '../../test/factories/fileContents';
+import {attachFiles} from '../attachFiles';
 import {test} from '../fixtures';
 import type {Phone} from '../Phone';
 import {
@@ -41,6 +43,17 @@ test('scan', async ({phone}) => {
   await phone.captureScreen('scan-review');
   await phone.pressControl('Add page');
   await phone.captureScreen('scan-second-page');
+  await phone.pressControl('Done');
+  await phone.getControl('View the prescription').waitFor();
+  await phone.captureScreen('scan-saved');
+});
+
+test('scan with a refused file', async ({phone}) => {
+  await phone.launchSeeded();
+  await phone.openRoute('Scan', {memberId: MEMBER_ID});
+  await attachFiles(phone, {'Prescription.docx': createBytes('PK')});
+  await phone.getControl('Got it').waitFor();
+  await phone.captureScreen('scan-refused-file');
 });
 
 for (const state of ['denied', 'unavailable'] as const) {
@@ -70,6 +83,9 @@ test('photo viewer', async ({phone}) => {
   await phone.captureScreen('pages-not-downloaded');
   await dispatchAction(phone, transferProgressed({pageId, fraction: 0.4}));
   await phone.captureScreen('pages-downloading');
+  await dispatchAction(phone, transferEnded());
+  await dispatchAction(phone, transferFailed({pageId, failure: 'transient'}));
+  await phone.captureScreen('pages-download-failed');
 });
 
 test('PDF viewer', async ({phone}) => {

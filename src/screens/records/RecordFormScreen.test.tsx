@@ -1,4 +1,5 @@
 import {act, screen, waitFor, within} from '@testing-library/react-native';
+import {createSyncedStore} from '../../../test/createSyncedStore';
 import {getMemberData} from '../../../test/createTestStore';
 import {MEMBER_ID} from '../../../test/factories/accounts';
 import {createBytes, JPEG_BYTES} from '../../../test/factories/fileContents';
@@ -6,12 +7,12 @@ import {
   createRecordMutations,
   RECORD_ID,
 } from '../../../test/factories/records';
-import {confirmQueuedMutations} from '../../../test/pageSetup';
 import {
   enterText,
   openRoute,
   pressControl,
   renderApp,
+  renderStore,
 } from '../../../test/renderApp';
 import {
   listRecordPages,
@@ -21,7 +22,9 @@ import {
 const fillNewRecord = async (
   selection = [{name: 'photo.jpg', bytes: JPEG_BYTES}],
 ) => {
-  const app = await renderApp();
+  const app = await createSyncedStore();
+  app.services.networkMonitor.setOnline(false);
+  await renderStore(app.store);
   app.services.filePicker.selection = selection;
   await pressControl('Records', 'tab');
   await pressControl('Add a record');
@@ -68,14 +71,11 @@ test('acceptance check 1: a first record with one photo appears in the list with
 });
 
 test('acceptance check 8: a photo saved offline is pending, then uploaded on reconnecting', async () => {
-  const {store, services} = await fillNewRecord();
+  const {services} = await fillNewRecord();
   await pressControl('Save');
   expect(await screen.findByText('Waiting to back up')).toBeOnTheScreen();
 
-  await act(async () => {
-    services.networkMonitor.setOnline(true);
-    await confirmQueuedMutations(store);
-  });
+  await act(async () => services.networkMonitor.setOnline(true));
 
   expect(await screen.findByText('Backed up')).toBeOnTheScreen();
   expect(services.pageTransfer.uploads).toMatchObject([{bytes: JPEG_BYTES}]);
