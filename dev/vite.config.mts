@@ -71,6 +71,12 @@ export default defineConfig(({mode}) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: {external, input: ['dev/index.html', 'dev/phone.html']},
+    rolldownOptions: {
+      external,
+      input: [
+        `${import.meta.dirname}/index.html`,
+        `${import.meta.dirname}/phone.html`,
+      ],
+    },
   },
 }));
