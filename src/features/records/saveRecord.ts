@@ -20,7 +20,7 @@ export type DraftPage = Pick<RecordPage, 'id' | 'mimeType' | 'sizeBytes'>;
 type RecordInput = {values: RecordFormValues; pages: DraftPage[]};
 
 /** A record and its pages as they were when its form opened. */
-export type RecordSnapshot = {record: MedicalRecord; pages: RecordPage[]};
+type RecordSnapshot = {record: MedicalRecord; pages: RecordPage[]};
 
 const convertToFields = (values: RecordFormValues) => ({
   ...values,

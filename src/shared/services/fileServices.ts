@@ -29,7 +29,7 @@ export type TransferRequest = {
 export type TypedFile = NamedFile & {mimeType: string};
 
 /** `temporaryUri` is null for an error status. */
-export type DownloadResult = {status: number; temporaryUri: string | null};
+type DownloadResult = {status: number; temporaryUri: string | null};
 
 /** Both methods resolve for any HTTP status, and reject when no complete response arrives. */
 export interface PageTransfer {

@@ -9,7 +9,7 @@ import {transferRetried} from '../../features/pages/pageTransfersSlice';
 import type {RecordPage} from '../../shared/api/types';
 import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
 
-export type PageTransferState = {
+type PageTransferState = {
   status: PageStatus;
   statusText: string;
   /** Defined during a transfer. */
