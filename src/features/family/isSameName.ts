@@ -1,7 +1,5 @@
-import {normalizeSearchText} from '../records/searchRecords';
-
-const normalizeName = (name: string): string =>
-  normalizeSearchText(name).replace(/ /g, '');
+import {createComparisonKey} from '../../shared/text/normalizeText';
 
 export const isSameName = (typedName: string, name: string): boolean =>
-  typedName.trim() !== '' && normalizeName(typedName) === normalizeName(name);
+  typedName.trim() !== '' &&
+  createComparisonKey(typedName) === createComparisonKey(name);

@@ -1,7 +1,7 @@
 import {rawTimeZones} from '@vvo/tzdb';
 import {once, sortBy} from 'es-toolkit';
 import {getTimeZoneCity} from '../../shared/time';
-import {normalizeSearchText} from '../records/searchRecords';
+import {normalizeSearchText} from '../../shared/text/normalizeText';
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_RESULT_COUNT = 12;

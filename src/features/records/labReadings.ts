@@ -7,7 +7,7 @@ import type {MemberData} from '../entities/memberData';
 import {pickChangedFields} from './pickChangedFields';
 import {parseReadingValue} from './readingValue';
 import type {ReadingFormValues} from './recordSchemas';
-import {normalizeSearchText} from './searchRecords';
+import {normalizeSearchText} from '../../shared/text/normalizeText';
 
 const MAX_SUGGESTION_COUNT = 6;
 

@@ -1,28 +1,15 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {deburr} from 'es-toolkit';
 import type {MedicalRecord, RecordType} from '../../shared/api/types';
+import {
+  createComparisonKey,
+  normalizeSearchText,
+} from '../../shared/text/normalizeText';
 
 export type RecordFilter = {query: string; type: RecordType | null};
 
-// `deburr` loops over every character in JavaScript, so it is given only those that need it.
-const NON_ASCII_RUN = /[^ -~]+/g;
-
-/** Ignores case, accents, spacing and the punctuation in "Dr. O’Neill". */
-export const normalizeSearchText = (text: string): string =>
-  text
-    .toLowerCase()
-    .replace(NON_ASCII_RUN, deburr)
-    .replace(/['‘’]/g, '')
-    .replace(/[\s.,-]+/g, ' ')
-    .trim();
-
-// Spaces are removed so that "xray" finds "X-ray".
 const getSearchText = weakMapMemoize(
   ({title, doctorName, facility}: MedicalRecord) =>
-    normalizeSearchText([title, doctorName, facility].join('|')).replace(
-      / /g,
-      '',
-    ),
+    createComparisonKey([title, doctorName, facility].join('|')),
 );
 
 /** Keeps the records whose title, doctor or facility contain every word of `query`. */
