@@ -1,13 +1,13 @@
 import {mixed, object, string, type ObjectSchema} from 'yup';
 import type {Member, MemberProfile} from '../../shared/api/types';
 import {createTextSchema} from '../../shared/forms/createTextSchema';
+import {pickChangedFields} from '../../shared/forms/pickChangedFields';
 import {i18n} from '../../shared/i18n';
 import type {AppThunk} from '../../shared/store/types';
 import {userUpdated} from '../account/accountSlice';
 import {mutationsQueued} from '../entities/entitiesSlice';
 import {isOwnMember} from '../members/memberIdentity';
 import {memberNameSchema} from '../members/memberNameSchema';
-import {pickChangedFields} from '../records/pickChangedFields';
 
 const MIN_BIRTH_YEAR = 1900;
 

@@ -1,10 +1,10 @@
 import {orderBy, sortBy, uniqBy} from 'es-toolkit';
 import {v4 as createUuid} from 'uuid';
 import type {LabReading} from '../../shared/api/types';
+import {pickChangedFields} from '../../shared/forms/pickChangedFields';
 import type {AppThunk} from '../../shared/store/types';
 import {commitMutations} from '../entities/commitMutations';
 import type {MemberData} from '../entities/memberData';
-import {pickChangedFields} from './pickChangedFields';
 import {parseReadingValue} from './readingValue';
 import type {ReadingFormValues} from './recordSchemas';
 import {normalizeSearchText} from '../../shared/text/normalizeText';

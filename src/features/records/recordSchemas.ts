@@ -1,16 +1,9 @@
 import {mixed, object, string, type ObjectSchema} from 'yup';
 import type {RecordType} from '../../shared/api/types';
+import {createTextSchema} from '../../shared/forms/createTextSchema';
 import {i18n} from '../../shared/i18n';
 import type {LocalDate} from '../../shared/time';
 import {parseReadingValue} from './readingValue';
-
-const createTextSchema = (maxLength: number) =>
-  string()
-    .defined()
-    .trim()
-    .max(maxLength, ({value}) =>
-      i18n.t('records:errors.tooLong', {maxLength, length: value.length}),
-    );
 
 /** Rejects the null that `DateField` gives for an invalid date; the field shows the message. */
 const dateSchema = string().required();

@@ -6,12 +6,12 @@ import type {
   Mutation,
   RecordPage,
 } from '../../shared/api/types';
+import {pickChangedFields} from '../../shared/forms/pickChangedFields';
 import {i18n} from '../../shared/i18n';
 import {selectDateTimeFormatter} from '../../shared/store/deviceSlice';
 import type {AppThunk} from '../../shared/store/types';
 import {convertToLocalTime} from '../../shared/time';
 import {commitMutations} from '../entities/commitMutations';
-import {pickChangedFields} from './pickChangedFields';
 import type {RecordFormValues} from './recordSchemas';
 
 /** A page in a form, which may have no row yet. */
