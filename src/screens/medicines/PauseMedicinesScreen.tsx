@@ -20,10 +20,10 @@ import {
   Screen,
   SectionTitle,
   SelectionMark,
+  useSaveAndGoBack,
 } from '../../shared/ui';
 import {medicineGlyphs} from '../../widgets/medicines/medicineGlyphs';
 import {TitleForMember} from '../../widgets/medicines/TitleForMember';
-import {useSaveAndGoBack} from '../../widgets/medicines/useSaveAndGoBack';
 import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
 
 export const PauseMedicinesScreen = ({

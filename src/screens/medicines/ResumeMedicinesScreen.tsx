@@ -12,11 +12,16 @@ import {
 import type {ScreenProps} from '../../shared/navigation/routes';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
-import {BackBar, Button, EmptyState, Screen} from '../../shared/ui';
+import {
+  BackBar,
+  Button,
+  EmptyState,
+  Screen,
+  useSaveAndGoBack,
+} from '../../shared/ui';
 import {ResumeChoice} from '../../widgets/medicines/ResumeChoice';
 import {ResumeReviewCard} from '../../widgets/medicines/ResumeReviewCard';
 import {TitleForMember} from '../../widgets/medicines/TitleForMember';
-import {useSaveAndGoBack} from '../../widgets/medicines/useSaveAndGoBack';
 import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
 
 export const ResumeMedicinesScreen = ({

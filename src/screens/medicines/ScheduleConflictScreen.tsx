@@ -6,11 +6,16 @@ import {listConflictOptions} from '../../features/medicineChanges/scheduleConfli
 import type {ScreenProps} from '../../shared/navigation/routes';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
-import {BackBar, Button, EmptyState, Screen} from '../../shared/ui';
+import {
+  BackBar,
+  Button,
+  EmptyState,
+  Screen,
+  useSaveAndGoBack,
+} from '../../shared/ui';
 import {ConflictOptionCard} from '../../widgets/medicines/ConflictOptionCard';
 import {MedicineScreenTitle} from '../../widgets/medicines/MedicineScreenTitle';
 import {useMedicine} from '../../widgets/medicines/useMedicine';
-import {useSaveAndGoBack} from '../../widgets/medicines/useSaveAndGoBack';
 import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
 
 export const ScheduleConflictScreen = ({

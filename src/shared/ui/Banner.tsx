@@ -7,7 +7,7 @@ import {layoutStyles} from './layoutStyles';
 import {Row} from './Row';
 import {Text} from './Text';
 
-type BannerProps = PropsWithChildren<{
+export type BannerProps = PropsWithChildren<{
   tone: Tone;
   icon: IconComponent;
   title: string;

@@ -5,11 +5,11 @@ import {
   Modal,
   ScrollView,
   StyleSheet,
-  View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../theme';
 import {Button} from './Button';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {Text} from './Text';
 
 type SheetProps = PropsWithChildren<{
@@ -46,7 +46,9 @@ export const Sheet = ({
           behavior="padding"
           style={[styles.backdrop, {paddingTop: insets.top + spacing.gap}]}
         >
-          <View style={[styles.panel, {paddingBottom: insets.bottom}]}>
+          <DoubleTapGuard
+            style={[styles.panel, {paddingBottom: insets.bottom}]}
+          >
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
@@ -61,7 +63,7 @@ export const Sheet = ({
                 onPress={onClose}
               />
             </ScrollView>
-          </View>
+          </DoubleTapGuard>
         </KeyboardAvoidingView>
       </Modal>
     )

@@ -1,3 +1,4 @@
+export * from './ActionBanner';
 export * from './AppLogo';
 export * from './BackBar';
 export * from './Badge';
@@ -10,6 +11,7 @@ export * from './ConfirmationProvider';
 export * from './DateField';
 export * from './DetailRow';
 export * from './DividedList';
+export * from './DoubleTapGuard';
 export * from './EmptyState';
 export * from './Field';
 export * from './FieldError';
@@ -41,3 +43,4 @@ export * from './ToastProvider';
 export * from './Touchable';
 export * from './useLeaveConfirmation';
 export * from './useSaveAction';
+export * from './useSaveAndGoBack';

@@ -9,9 +9,8 @@ import {
 import {saveMedicine} from '../../features/medicineForm/saveMedicine';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
-import {Button, useSaveAction} from '../../shared/ui';
+import {Button, DoubleTapGuard, useSaveAction} from '../../shared/ui';
 import {useMemberLabels} from '../members/useMemberLabels';
-import {DoubleTapGuard} from './DoubleTapGuard';
 import type {FormPageProps} from './formPageProps';
 import type {FormPages} from './useFormPages';
 

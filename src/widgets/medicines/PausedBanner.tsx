@@ -9,7 +9,7 @@ import {
 import type {MemberData} from '../../features/entities/memberData';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
-import {Banner, Button} from '../../shared/ui';
+import {ActionBanner} from '../../shared/ui';
 
 type PausedBannerProps = {data: MemberData};
 
@@ -24,7 +24,7 @@ export const PausedBanner = ({data}: PausedBannerProps): ReactNode => {
   }
   const count = pausedStates.length;
   return (
-    <Banner
+    <ActionBanner
       tone="warning"
       icon={CirclePause}
       title={
@@ -33,15 +33,10 @@ export const PausedBanner = ({data}: PausedBannerProps): ReactNode => {
           : t('pausedBanner.some', {count, name: firstPaused.medicine.name})
       }
       message={t('pausedBanner.message', {count})}
-    >
-      <Button
-        variant="inverse"
-        size="compact"
-        label={t('pausedBanner.action')}
-        onPress={() =>
-          navigation.navigate('ResumeMedicines', {memberId: data.member.id})
-        }
-      />
-    </Banner>
+      actionLabel={t('pausedBanner.action')}
+      onAction={() =>
+        navigation.navigate('ResumeMedicines', {memberId: data.member.id})
+      }
+    />
   );
 };

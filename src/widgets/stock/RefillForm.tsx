@@ -24,12 +24,12 @@ import {
   Card,
   DateField,
   Screen,
+  useSaveAndGoBack,
 } from '../../shared/ui';
 import {useMemberTime} from '../doses/useMemberTime';
 import {MedicineScreenTitle} from '../medicines/MedicineScreenTitle';
 import {QuantityField} from '../medicines/QuantityField';
 import type {MedicineProps} from '../medicines/useMedicine';
-import {useSaveAndGoBack} from '../medicines/useSaveAndGoBack';
 import {useMemberLabels} from '../members/useMemberLabels';
 import {RefillTotal} from './RefillTotal';
 

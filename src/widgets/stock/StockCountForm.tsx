@@ -16,11 +16,17 @@ import {
   createStockCountSchema,
   type StockCountValues,
 } from '../../features/stock/stockSchemas';
-import {BackBar, Button, Card, Screen, useConfirmation} from '../../shared/ui';
+import {
+  BackBar,
+  Button,
+  Card,
+  Screen,
+  useConfirmation,
+  useSaveAndGoBack,
+} from '../../shared/ui';
 import {MedicineScreenTitle} from '../medicines/MedicineScreenTitle';
 import {QuantityField} from '../medicines/QuantityField';
 import type {MedicineProps} from '../medicines/useMedicine';
-import {useSaveAndGoBack} from '../medicines/useSaveAndGoBack';
 import {useMemberLabels} from '../members/useMemberLabels';
 
 export const StockCountForm = ({data, overview}: MedicineProps): ReactNode => {

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {selectIsSessionExpired} from '../../features/account/accountSlice';
 import {selectRejectedChanges} from '../../features/sync/rejectedChanges';
 import {useAppSelector} from '../../shared/store/hooks';
-import {Banner, Button} from '../../shared/ui';
+import {ActionBanner} from '../../shared/ui';
 
 /** Appears only when backup needs the user to act. */
 export const BackupBanner = (): ReactNode => {
@@ -18,35 +18,25 @@ export const BackupBanner = (): ReactNode => {
 
   if (isSessionExpired) {
     return (
-      <Banner
+      <ActionBanner
         tone="warning"
         icon={CloudAlert}
         title={t('sessionExpired.title')}
         message={t('sessionExpired.message')}
-      >
-        <Button
-          variant="inverse"
-          size="compact"
-          label={t('sessionExpired.action')}
-          onPress={() => navigation.navigate('SignInAgain')}
-        />
-      </Banner>
+        actionLabel={t('sessionExpired.action')}
+        onAction={() => navigation.navigate('SignInAgain')}
+      />
     );
   }
   return (
     rejectedCount > 0 && (
-      <Banner
+      <ActionBanner
         tone="warning"
         icon={CloudAlert}
         title={t('rejected.banner', {count: rejectedCount})}
-      >
-        <Button
-          variant="inverse"
-          size="compact"
-          label={t('rejected.action')}
-          onPress={() => navigation.navigate('RejectedChanges')}
-        />
-      </Banner>
+        actionLabel={t('rejected.action')}
+        onAction={() => navigation.navigate('RejectedChanges')}
+      />
     )
   );
 };

@@ -1,11 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useAppDispatch} from '../../shared/store/hooks';
-import type {AppThunk} from '../../shared/store/types';
-import {useLeaveConfirmation, useSaveAction, useToast} from '../../shared/ui';
+import {useAppDispatch} from '../store/hooks';
+import type {AppThunk} from '../store/types';
+import {useToast} from './ToastProvider';
+import {useLeaveConfirmation} from './useLeaveConfirmation';
+import {useSaveAction} from './useSaveAction';
 
 type SaveAndGoBack = {
-  saveAndGoBack: (save: AppThunk, successMessage: string) => Promise<void>;
+  saveAndGoBack: (
+    save: AppThunk<Promise<unknown>>,
+    successMessage: string,
+  ) => Promise<void>;
   /** Stays true while the screen closes, so that a second tap cannot save twice. */
   isSaving: boolean;
 };
