@@ -13,11 +13,16 @@ from dosefolio.auth.senders import CodeSender
 from dosefolio.database import create_database_engine
 from dosefolio.errors import ErrorBody, handle_error
 from dosefolio.export.routes import router as export_router
+from dosefolio.health import router as health_router
 from dosefolio.links.routes import router as links_router
 from dosefolio.live.broker import EventBroker
 from dosefolio.live.routes import router as live_router
 from dosefolio.members.routes import router as members_router
-from dosefolio.middleware import BodyLimitErrorMiddleware, PrivacyHeadersMiddleware
+from dosefolio.middleware import (
+    BodyLimitErrorMiddleware,
+    PrivacyHeadersMiddleware,
+    handle_unexpected_error,
+)
 from dosefolio.pages.routes import router as pages_router
 from dosefolio.pages.storage import PageStorage
 from dosefolio.settings import Settings
@@ -34,6 +39,7 @@ ROUTERS = (
     pages_router,
     export_router,
     live_router,
+    health_router,
 )
 
 
@@ -55,6 +61,7 @@ def create_app(
         version="1.0.0",
         lifespan=manage_connections,
         openapi_url=None,
+        redirect_slashes=False,
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
         responses={"default": {"model": ErrorBody, "description": "Error"}},
@@ -67,8 +74,9 @@ def create_app(
 
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(PrivacyHeadersMiddleware)
-    for error_type in (HTTPException, RequestValidationError, ClientDisconnect, Exception):
+    for error_type in (HTTPException, RequestValidationError, ClientDisconnect):
         app.add_exception_handler(error_type, handle_error)
+    app.add_exception_handler(Exception, handle_unexpected_error)
     for router in ROUTERS:
         app.include_router(router, max_body_size=DEFAULT_MAX_BODY_BYTES)
     return app

@@ -21,6 +21,20 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
+from dosefolio.settings import Settings
+
+# Equals the app's request timeout, after which nobody reads the response.
+POOL_TIMEOUT_SECONDS = 10
+# Detects a database host that fails without closing its connections.
+CONNECTION_OPTIONS = {
+    "connect_timeout": "10",
+    "keepalives_idle": "30",
+    "keepalives_interval": "10",
+    "tcp_user_timeout": "60000",
+    # Releases the member locks of an API host that fails in the same way.
+    "options": "-c idle_in_transaction_session_timeout=120s",
+}
+
 
 class Base(DeclarativeBase):
     metadata = MetaData(
@@ -62,9 +76,16 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         pool_pre_ping=True,
         pool_size=pool_size,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        connect_args=CONNECTION_OPTIONS,
         json_serializer=to_json,
         json_deserializer=from_json,
     )
+
+
+def create_session_factory(settings: Settings) -> sessionmaker[Session]:
+    """Return a factory with one connection, for a job or a command."""
+    return sessionmaker(create_database_engine(str(settings.database_url)))
 
 
 def convert_to_libpq_url(database_url: str) -> str:

@@ -2,9 +2,28 @@ from http import HTTPStatus
 
 from starlette.datastructures import MutableHeaders
 from starlette.requests import Request
+from starlette.responses import Response
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from dosefolio.errors import ApiError, ErrorCode, handle_error
+
+PRIVACY_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+
+
+def add_response_headers(send: Send, headers: dict[str, str]) -> Send:
+    async def send_with_headers(message: Message) -> None:
+        if message["type"] == "http.response.start":
+            MutableHeaders(scope=message).update(headers)
+        await send(message)
+
+    return send_with_headers
+
+
+async def handle_unexpected_error(request: Request, error: Exception) -> Response:
+    """Starlette sends this response from outside all middleware, so it needs its own headers."""
+    response = await handle_error(request, error)
+    response.headers.update(PRIVACY_HEADERS)
+    return response
 
 
 class PrivacyHeadersMiddleware:
@@ -14,14 +33,7 @@ class PrivacyHeadersMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async def send_with_headers(message: Message) -> None:
-            if message["type"] == "http.response.start":
-                headers = MutableHeaders(scope=message)
-                headers["Cache-Control"] = "no-store"
-                headers["X-Content-Type-Options"] = "nosniff"
-            await send(message)
-
-        await self.app(scope, receive, send_with_headers)
+        await self.app(scope, receive, add_response_headers(send, PRIVACY_HEADERS))
 
 
 class BodyLimitErrorMiddleware:

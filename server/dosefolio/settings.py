@@ -9,11 +9,13 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 EncryptionKey = Annotated[SecretBytes, Field(min_length=32, max_length=32)]
 
 
-class Settings(BaseSettings):
-    """Each field is read from the environment variable of the same name in upper case."""
+class EnvironmentSettings(BaseSettings):
+    """Reads each field from the variable of the same name in upper case, after `env_prefix`."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
+
+class Settings(EnvironmentSettings):
     database_url: PostgresDsn
     database_pool_size: PositiveInt = 10
 
@@ -21,7 +23,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
 
     # An fsspec URL or a local directory.
-    page_storage_url: str = ".data/pages"
+    page_storage_url: str
     # Comma-separated, in Base64. The first key encrypts new files and every key decrypts.
     page_encryption_keys: Annotated[list[EncryptionKey], NoDecode] = Field(min_length=1)
 
@@ -32,8 +34,10 @@ class Settings(BaseSettings):
     code_failures_per_destination_per_day: PositiveInt = 15
     claim_attempts_per_user_per_hour: PositiveInt = 10
     claim_attempts_per_address_per_hour: PositiveInt = 60
+    token_refreshes_per_session_per_hour: PositiveInt = 120
 
     max_members_per_account: PositiveInt = 50
+    max_member_removals_per_account: PositiveInt = 1000
     max_rows_per_member: PositiveInt = 1_000_000
     max_page_bytes_per_account: PositiveInt = 20 * 1024**3
 

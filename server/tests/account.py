@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from fastapi.testclient import TestClient
+from httpx2 import Client
 
 from tests.factories import (
     JPEG_BYTES,
@@ -20,11 +20,15 @@ def read_error(response):
     return response.status_code, response.json()["code"]
 
 
+def build_upload_path(member_id, page):
+    return f"/records/{page['recordId']}/pages?memberId={member_id}&pageId={page['id']}"
+
+
 @dataclass
 class Account:
     """Calls the API as one signed-in phone."""
 
-    client: TestClient
+    client: Client
     user_id: str
     destination: str
     access_token: str
@@ -46,11 +50,13 @@ class Account:
             "id"
         ]
 
+    def send_push(self, member_id, *mutations):
+        path = f"/members/{member_id}/changes"
+        return self.send_request("PUT", path, json={"mutations": mutations})
+
     def push_mutations(self, member_id, *mutations):
         """Return `applied` or the rejection reason for each mutation."""
-        response = self.send_request(
-            "PUT", f"/members/{member_id}/changes", json={"mutations": mutations}
-        )
+        response = self.send_push(member_id, *mutations)
         return [result["reason"] or result["status"] for result in read_json(response)["results"]]
 
     def push_one_row_per_entity(self, member_id):
@@ -68,7 +74,7 @@ class Account:
     def send_upload(self, member_id, page, content=JPEG_BYTES):
         return self.send_request(
             "POST",
-            f"/records/{page['recordId']}/pages?memberId={member_id}&pageId={page['id']}",
+            build_upload_path(member_id, page),
             files={"file": ("page.jpg", content, "image/jpeg")},
         )
 

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from fastapi.testclient import TestClient
+from httpx2 import Client
 
 from dev.senders import FakeCodeSender
 from tests.account import Account, read_json
@@ -14,7 +14,7 @@ def build_contact(destination):
 class Api:
     """Calls one running app without an access token, and reads the codes that it sends."""
 
-    client: TestClient
+    client: Client
     sender: FakeCodeSender
 
     def send_code_request(self, destination, **fields):

@@ -9,12 +9,20 @@ from dosefolio.database import create_database_engine
 from dosefolio.settings import Settings
 from tests.api import Api
 from tests.database import Database, create_temporary_database
+from tests.processes import PAGE_ENCRYPTION_KEY, SECRET_KEY
+from tests.tls import AUTHORITY
 
 
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
         yield url
+
+
+@pytest.fixture(scope="session")
+def ca_bundle():
+    with AUTHORITY.cert_pem.tempfile() as path:
+        yield path
 
 
 @pytest.fixture
@@ -36,9 +44,9 @@ def page_directory(tmp_path):
 def settings(database_url, database, page_directory):
     return Settings(
         database_url=database_url,
-        secret_key="secret-key-that-only-the-tests-use",
+        secret_key=SECRET_KEY,
         page_storage_url=str(page_directory),
-        page_encryption_keys=[b"1" * 32],
+        page_encryption_keys=[PAGE_ENCRYPTION_KEY],
     )
 
 

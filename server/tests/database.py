@@ -4,10 +4,22 @@ from uuid import uuid4
 
 from psycopg import sql
 from sqlalchemy import DateTime, Engine, func, make_url, select
+from sqlalchemy.orm import sessionmaker
 
 from dev.database import connect_to_maintenance_database, prepare_database
 from dev.settings import DevSettings
 from dosefolio.database import Base
+
+
+def terminate_connections(database_url, backend_pid=None):
+    """End one connection to the database, or all of them, and wait for the backends to exit."""
+    # A role that is no superuser may not signal another role's backends, such as autovacuum's.
+    with connect_to_maintenance_database(database_url) as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user AND pid = coalesce(%s, pid)",
+            [make_url(database_url).database, backend_pid],
+        )
 
 
 @contextmanager
@@ -20,8 +32,9 @@ def create_temporary_database():
         prepare_database(database_url)
         yield database_url
     finally:
+        terminate_connections(database_url)
         with connect_to_maintenance_database(database_url) as connection:
-            statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+            statement = sql.SQL("DROP DATABASE IF EXISTS {}")
             connection.execute(statement.format(sql.Identifier(name)))
 
 
@@ -30,6 +43,10 @@ class Database:
     """Direct access to the database behind the app under test."""
 
     engine: Engine
+
+    @property
+    def session_factory(self):
+        return sessionmaker(self.engine)
 
     def delete_all_rows(self):
         with self.engine.begin() as connection:

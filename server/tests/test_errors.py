@@ -35,14 +35,20 @@ def test_oversized_body_has_an_error_body(api):
     assert read_error(api.send_refresh("x" * 70_000)) == (413, "payload_too_large")
 
 
-def test_unexpected_error_reveals_no_detail(api, owner, storage_key, page_directory):
+@pytest.fixture
+def server_error(api, owner, storage_key, page_directory):
     next(page_directory.iterdir()).unlink()
     owner.client = TestClient(api.client.app, raise_server_exceptions=False)
+    return owner.send_request("GET", f"/pages/{storage_key}")
 
-    response = owner.send_request("GET", f"/pages/{storage_key}")
 
-    assert response.status_code == 500
-    assert response.json() == {"code": "internal_error", "message": "Internal server error."}
+def test_unexpected_error_reveals_no_detail(server_error):
+    assert server_error.status_code == 500
+    assert server_error.json() == {"code": "internal_error", "message": "Internal server error."}
+
+
+def test_unexpected_error_forbids_caching(server_error):
+    assert server_error.headers["Cache-Control"] == "no-store"
 
 
 @pytest.mark.parametrize("path", ["/users/me", "/unknown"])

@@ -31,10 +31,9 @@ def test_resent_create_does_not_overwrite_a_later_edit(owner, member_id):
     assert put_member(owner, member_id).json()["name"] == "Mother"
 
 
-def test_unknown_time_zone_is_refused(owner):
-    response = put_member(owner, generate_id(), timeZone="Europe/Atlantis")
-
-    assert read_error(response) == (422, "invalid_request")
+@pytest.mark.parametrize("name", ["Europe/Unknown", "localtime", "Factory"])
+def test_unknown_time_zone_is_refused(owner, name):
+    assert read_error(put_member(owner, generate_id(), timeZone=name)) == (422, "invalid_request")
 
 
 def test_member_count_is_limited(start_api):
@@ -42,6 +41,22 @@ def test_member_count_is_limited(start_api):
     account.create_member()
 
     assert read_error(put_member(account, generate_id())) == (409, "limit_exceeded")
+
+
+@pytest.mark.parametrize("send_request", [put_member, delete_member])
+def test_removal_limit_refuses_a_new_id(start_api, send_request):
+    account = start_api(max_member_removals_per_account=1).sign_in("user@example.com")
+    delete_member(account, generate_id())
+
+    assert read_error(send_request(account, generate_id())) == (409, "limit_exceeded")
+
+
+def test_removal_limit_never_blocks_the_deletion_of_data(start_api):
+    account = start_api(max_member_removals_per_account=1).sign_in("user@example.com")
+    member_id = account.create_member()
+    delete_member(account, generate_id())
+
+    assert delete_member(account, member_id).status_code == 204
 
 
 @pytest.mark.usefixtures("storage_key")

@@ -8,7 +8,9 @@ from dosefolio.settings import Settings
 
 def load_settings(monkeypatch, keys):
     monkeypatch.setenv("PAGE_ENCRYPTION_KEYS", ", ".join(b64encode(key).decode() for key in keys))
-    return Settings(database_url="postgresql://127.0.0.1/unused", secret_key="x" * 32)
+    return Settings(
+        database_url="postgresql://127.0.0.1/unused", secret_key="x" * 32, page_storage_url="unused"
+    )
 
 
 def test_encryption_keys_are_read_as_comma_separated_base64(monkeypatch):

@@ -1,10 +1,11 @@
 """Six-digit codes that prove control of an e-mail address or a phone number."""
 
-import logging
+import asyncio
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 
+import structlog
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 from fastapi.concurrency import run_in_threadpool
@@ -29,8 +30,10 @@ from dosefolio.settings import Settings
 
 CODE_LIFETIME_MINUTES = 10
 MAX_CODE_ATTEMPTS = 5
+# Below the app's request timeout of 10 s, so that the app receives the error.
+DELIVERY_TIMEOUT_SECONDS = 8
 
-logger = logging.getLogger(__name__)
+logger = structlog.stdlib.get_logger(__name__)
 # 7 MiB per hash instead of the default 64 MiB bounds memory when every worker thread is hashing.
 code_hasher = PasswordHasher(time_cost=5, memory_cost=7 * 1024, parallelism=1)
 
@@ -47,9 +50,9 @@ class CodeService:
         await run_in_threadpool(self._consume_request_limits, destination)
         code = f"{secrets.randbelow(1_000_000):06}"
         try:
-            await sender.send_code(destination, code)
-        except CodeDeliveryError as error:
-            logger.error("Code delivery failed: %s", error)
+            await asyncio.wait_for(sender.send_code(destination, code), DELIVERY_TIMEOUT_SECONDS)
+        except (CodeDeliveryError, TimeoutError) as error:
+            logger.error("code_delivery_failed", cause=repr(error))
             raise ApiError(ErrorCode.DELIVERY_FAILED, "The code could not be sent.") from error
         # Stored after delivery, so that a failed resend leaves the previous code valid.
         await run_in_threadpool(self._store_code, destination, code)

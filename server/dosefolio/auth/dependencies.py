@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from dosefolio.auth.access_tokens import decode_access_token
 from dosefolio.auth.codes import CodeService
+from dosefolio.auth.rate_limits import normalize_client_address
 from dosefolio.auth.schemas import Channel
 from dosefolio.auth.senders import CodeSender
 from dosefolio.auth.sessions import require_active_session
@@ -53,7 +54,7 @@ async def get_caller(
 
 
 async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    return normalize_client_address(request.client.host) if request.client else "unknown"
 
 
 CurrentCaller = Annotated[Caller, Depends(get_caller)]

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 
 from sqlalchemy import BigInteger, func, insert, literal, select
 from sqlalchemy.orm import Session
@@ -23,6 +24,15 @@ class RateLimit:
     max_count: int
     window: timedelta
     error_code: ErrorCode = ErrorCode.RATE_LIMITED
+
+
+def normalize_client_address(host: str) -> str:
+    """Reduce an IPv6 address to its /64 network, all of which one subscriber controls."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 def check_limit(session: Session, settings: Settings, limit: RateLimit) -> None:

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from dosefolio.auth.access_tokens import ACCESS_TOKEN_LIFETIME, AccessClaims, encode_access_token
 from dosefolio.auth.models import AuthSessionModel, RefreshTokenModel
+from dosefolio.auth.rate_limits import HOUR, RateLimit, consume_limits
 from dosefolio.auth.schemas import TokenPair
 from dosefolio.errors import ApiError, ErrorCode
 from dosefolio.live.events import publish_session_end
@@ -51,6 +52,8 @@ def rotate_tokens(session: Session, settings: Settings, refresh_token: str) -> T
     if auth_session.last_used_token_hash not in (token.token_hash, token.predecessor_hash):
         revoke_sessions(session, AuthSessionModel.id == auth_session.id)
         return None
+    max_count = settings.token_refreshes_per_session_per_hour
+    consume_limits(session, settings, [RateLimit("refresh", str(auth_session.id), max_count, HOUR)])
     auth_session.last_used_token_hash = token.token_hash
     auth_session.expires_at = now + SESSION_IDLE_TIMEOUT
     return _issue_tokens(session, settings, auth_session)

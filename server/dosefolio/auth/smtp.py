@@ -1,28 +1,25 @@
+import ssl
 from email.message import EmailMessage
 from email.utils import formataddr, formatdate, make_msgid
 from typing import Literal
 
 import aiosmtplib
-from pydantic import EmailStr, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import EmailStr, FilePath, SecretStr
+from pydantic_settings import SettingsConfigDict
 
 from dosefolio.auth.codes import CODE_LIFETIME_MINUTES
 from dosefolio.auth.senders import CodeDeliveryError
-
-# Below the app's request timeout of 10 s, so that the app receives the error.
-SMTP_TIMEOUT_SECONDS = 8
+from dosefolio.settings import EnvironmentSettings
 
 
-class SmtpSettings(BaseSettings):
-    """Each field is read from the environment variable SMTP_<FIELD>."""
-
-    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+class SmtpSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="SMTP_")
 
     host: str
     port: int = 587
     tls_mode: Literal["starttls", "implicit"] = "starttls"
-    # Path of a PEM file, for a mail server with a private certificate authority.
-    ca_bundle: str | None = None
+    # A PEM file, for a mail server with a private certificate authority.
+    ca_bundle: FilePath | None = None
     username: str | None = None
     password: SecretStr | None = None
     from_address: EmailStr
@@ -31,6 +28,7 @@ class SmtpSettings(BaseSettings):
 class SmtpCodeSender:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
+        self._tls_context = ssl.create_default_context(cafile=settings.ca_bundle)
 
     async def send_code(self, destination: str, code: str) -> None:
         settings = self._settings
@@ -43,8 +41,7 @@ class SmtpCodeSender:
                 password=settings.password.get_secret_value() if settings.password else None,
                 use_tls=settings.tls_mode == "implicit",
                 start_tls=settings.tls_mode == "starttls",
-                cert_bundle=settings.ca_bundle,
-                timeout=SMTP_TIMEOUT_SECONDS,
+                tls_context=self._tls_context,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
             # A mail server's reply can quote the recipient, so only the type is kept.

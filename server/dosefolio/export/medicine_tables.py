@@ -1,6 +1,3 @@
-from datetime import datetime
-from zoneinfo import ZoneInfo
-
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
@@ -14,6 +11,7 @@ from dosefolio.medicines.models import (
     StockEntryModel,
 )
 from dosefolio.members.models import MemberModel
+from dosefolio.time_zones import convert_to_local_time
 
 MEDICINE_HEADER = (
     "Medicine",
@@ -128,5 +126,5 @@ def _list_stock_rows(session: Session, member: MemberModel) -> list[list[object]
 def _format_instant(epoch_milliseconds: int | None, member: MemberModel) -> str | None:
     if epoch_milliseconds is None:
         return None
-    instant = datetime.fromtimestamp(epoch_milliseconds / 1000, ZoneInfo(member.time_zone))
+    instant = convert_to_local_time(epoch_milliseconds, member.time_zone)
     return instant.isoformat(sep=" ", timespec="minutes")

@@ -11,6 +11,7 @@ from dosefolio.links.family_codes import hash_family_code
 from dosefolio.links.invitations import delete_invitation, publish_claim_change
 from dosefolio.links.models import InvitationModel
 from dosefolio.links.schemas import ClaimRequest, InvitationClaim
+from dosefolio.members.limits import check_member_limit
 from dosefolio.members.schemas import Relation
 from dosefolio.schemas import convert_to_epoch_milliseconds
 from dosefolio.settings import Settings
@@ -51,6 +52,9 @@ def create_claim(
         invitation.claimant_user_id = user_id
         # A patient keeps a copy after unlinking, which must not happen to the owner's own data.
         invitation.is_claimant_patient = request.is_patient and member.relation is not Relation.SELF
+        if invitation.is_claimant_patient:
+            # Checked now, because unlinking must never be refused.
+            check_member_limit(session, settings, user_id, added_count=1)
         publish_claim_change(session, invitation)
     return _serialize_claim(invitation)
 

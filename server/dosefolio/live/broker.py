@@ -1,22 +1,22 @@
 import asyncio
-import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from uuid import UUID
 
 import psycopg
+import structlog
+from psycopg.conninfo import make_conninfo
 from pydantic import TypeAdapter
 
-from dosefolio.database import convert_to_libpq_url
+from dosefolio.database import CONNECTION_OPTIONS, convert_to_libpq_url
 from dosefolio.live.events import CHANNEL, LiveEvent
 
 RECONNECT_DELAY_SECONDS = 1
-KEEPALIVE_IDLE_SECONDS = 30
 
 # None means that the database connection was lost, and events with it.
 EventQueue = asyncio.Queue[LiveEvent | None]
 
-logger = logging.getLogger(__name__)
+logger = structlog.stdlib.get_logger(__name__)
 event_adapter = TypeAdapter[LiveEvent](LiveEvent)
 
 
@@ -24,7 +24,7 @@ class EventBroker:
     """Fans events out from the process's one LISTEN connection to its WebSockets."""
 
     def __init__(self, database_url: str) -> None:
-        self._libpq_url = convert_to_libpq_url(database_url)
+        self._conninfo = make_conninfo(convert_to_libpq_url(database_url), **CONNECTION_OPTIONS)
         self._queues_by_user_id: dict[UUID, set[EventQueue]] = {}
         self._is_listening = asyncio.Event()
 
@@ -56,7 +56,7 @@ class EventBroker:
             try:
                 await self._dispatch_events()
             except psycopg.Error as error:
-                logger.warning("The LISTEN connection failed with %s", type(error).__name__)
+                logger.warning("listen_connection_failed", error_type=type(error).__name__)
             self._is_listening.clear()
             for queues in self._queues_by_user_id.values():
                 for queue in queues:
@@ -65,7 +65,7 @@ class EventBroker:
 
     async def _dispatch_events(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._libpq_url, autocommit=True, keepalives_idle=KEEPALIVE_IDLE_SECONDS
+            self._conninfo, autocommit=True
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             self._is_listening.set()

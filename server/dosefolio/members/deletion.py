@@ -13,20 +13,26 @@ from dosefolio.members.access import (
     list_accessible_members,
     require_owner,
 )
+from dosefolio.members.limits import check_removal_limit
 from dosefolio.members.models import MemberModel, MemberRemovalModel
 from dosefolio.members.service import is_only_self_member
 from dosefolio.pages.cleanup import list_file_ids
+from dosefolio.settings import Settings
 from dosefolio.users.service import lock_user
 
 
-def delete_owned_member(session: Session, user_id: UUID, member_id: UUID) -> list[UUID]:
+def delete_owned_member(
+    session: Session, settings: Settings, user_id: UUID, member_id: UUID
+) -> list[UUID]:
     lock_user(session, user_id)
     member = find_member(session, user_id, member_id, for_update=True)
     if member is None:
         if session.get(MemberModel, member_id) is not None:
             raise create_member_not_found_error()
         # The removal also stops a delayed request from creating the member afterwards.
-        session.merge(MemberRemovalModel(user_id=user_id, member_id=member_id))
+        if session.get(MemberRemovalModel, (user_id, member_id)) is None:
+            check_removal_limit(session, settings, user_id)
+            session.add(MemberRemovalModel(user_id=user_id, member_id=member_id))
         return []
     require_owner(member, user_id)
     if is_only_self_member(session, member):

@@ -33,8 +33,10 @@ def create_member(
 
 
 @router.delete("/members/{memberId}", status_code=204)
-def delete_member(member_id: MemberId, caller: CurrentCaller, storage: AppPageStorage) -> None:
+def delete_member(
+    member_id: MemberId, caller: CurrentCaller, storage: AppPageStorage, settings: AppSettings
+) -> None:
     """Unlink the member, then delete its rows and files. Idempotent."""
     with caller.begin_transaction() as session:
-        file_ids = delete_owned_member(session, caller.user_id, member_id)
+        file_ids = delete_owned_member(session, settings, caller.user_id, member_id)
     delete_unreferenced_files(caller.session_factory, storage, file_ids)

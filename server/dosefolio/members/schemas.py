@@ -1,14 +1,12 @@
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from pydantic import MISSING, AfterValidator, Field
 
 from dosefolio.schemas import ApiModel, EpochMilliseconds, TextSanitizer
+from dosefolio.time_zones import TIME_ZONE_NAMES
 from dosefolio.users.schemas import PersonName
-
-TIME_ZONE_NAMES = available_timezones()
 
 
 class Relation(StrEnum):

@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from dosefolio.errors import ApiError, ErrorCode
 from dosefolio.live.events import publish_member_change
 from dosefolio.members.access import get_member
+from dosefolio.members.limits import check_member_limit, check_removal_limit
 from dosefolio.members.models import MemberModel, MemberRemovalModel
 from dosefolio.members.schemas import Member, MemberLink, MemberProfile, MemberRemoval, Relation
 from dosefolio.schemas import convert_to_epoch_milliseconds
@@ -46,12 +47,8 @@ def get_or_create_member(
     # Checked after the insert, which waits for a concurrent deletion of the same id to commit.
     if session.get(MemberRemovalModel, (user_id, member_id)) is not None:
         raise ApiError(ErrorCode.MEMBER_DELETED, "memberId belongs to a deleted member.")
-    member_count = session.execute(
-        select(func.count()).where(MemberModel.owner_user_id == user_id)
-    ).scalar_one()
-    if member_count > settings.max_members_per_account:
-        message = f"The account reached MAX_MEMBERS_PER_ACCOUNT={settings.max_members_per_account}."
-        raise ApiError(ErrorCode.LIMIT_EXCEEDED, message)
+    check_member_limit(session, settings, user_id, added_count=0)
+    check_removal_limit(session, settings, user_id)
     publish_member_change(session, member)
     return member
 

@@ -3,18 +3,17 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Query, Request
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
-from starlette.datastructures import UploadFile
 
 from dosefolio.auth.dependencies import CurrentCaller
-from dosefolio.errors import ApiError, ErrorCode
 from dosefolio.live.events import publish_member_change
 from dosefolio.members.access import get_member
+from dosefolio.pages.access import get_stored_page
 from dosefolio.pages.cleanup import delete_unreferenced_files
+from dosefolio.pages.multipart import stream_file_part
 from dosefolio.pages.schemas import StoredPage
-from dosefolio.pages.service import PageUpload, get_stored_page
 from dosefolio.pages.storage import AppPageStorage
+from dosefolio.pages.upload import PageUpload
 from dosefolio.records.schemas import MAX_PAGE_BYTES, PageMimeType
 from dosefolio.schemas import BINARY_SCHEMA
 from dosefolio.settings import AppSettings
@@ -49,14 +48,9 @@ async def upload_page(
     settings: AppSettings,
 ) -> StoredPage:
     """Store the file of a page whose row was pushed before. Idempotent by `pageId`."""
-    upload = PageUpload(caller, member_id, record_id, page_id)
-    await run_in_threadpool(upload.check_access)
-    async with request.form(max_files=1) as form:
-        file = form.get("file")
-        if not isinstance(file, UploadFile):
-            raise ApiError(ErrorCode.INVALID_REQUEST, "The body has no multipart file named file.")
-        storage_key = await run_in_threadpool(upload.store_file, storage, settings, file.file)
-    return StoredPage(storage_key=storage_key)
+    upload = PageUpload(caller, storage, settings, member_id, record_id, page_id)
+    chunks = stream_file_part(request.headers.get("Content-Type", ""), request.stream())
+    return StoredPage(storage_key=await upload.store_file(chunks))
 
 
 @router.get(

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -94,6 +95,13 @@ def test_new_code_replaces_the_previous_one(api, monkeypatch):
 
 def test_delivery_failure_has_its_own_error_code(api, monkeypatch):
     monkeypatch.setattr(api.sender, "send_code", fail_delivery)
+
+    assert read_error(api.send_code_request(EMAIL)) == (503, "delivery_failed")
+
+
+def test_stalled_delivery_times_out(api, monkeypatch):
+    monkeypatch.setattr("dosefolio.auth.codes.DELIVERY_TIMEOUT_SECONDS", 0.01)
+    monkeypatch.setattr(api.sender, "send_code", lambda *_: asyncio.Event().wait())
 
     assert read_error(api.send_code_request(EMAIL)) == (503, "delivery_failed")
 

@@ -126,3 +126,32 @@ def test_code_attempts_are_limited_per_address(start_api):
     api = start_api(code_attempts_per_address_per_hour=2)
 
     assert send_wrong_codes(api, 3) == ["code_expired", "code_expired", "rate_limited"]
+
+
+@pytest.mark.parametrize(
+    ("first_address", "second_address", "expected_status"),
+    [
+        ("2001:db8::1", "2001:db8::2", 429),
+        ("2001:db8::1", "2001:db8:0:1::1", 200),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 200),
+    ],
+)
+def test_ipv6_address_limit_spans_one_subscribers_network(
+    start_api, first_address, second_address, expected_status
+):
+    limit = {"code_requests_per_address_per_hour": 1}
+    start_api(first_address, **limit).request_code(EMAIL)
+
+    response = start_api(second_address, **limit).send_code_request(EMAIL)
+
+    assert response.status_code == expected_status
+
+
+def test_refresh_limit_does_not_end_the_session(start_api, database):
+    api = start_api(token_refreshes_per_session_per_hour=1)
+    refresh_token = api.send_refresh(api.sign_in(EMAIL).refresh_token).json()["refreshToken"]
+    assert read_error(api.send_refresh(refresh_token)) == (429, "rate_limited")
+
+    database.advance_time(timedelta(hours=1))
+
+    assert api.send_refresh(refresh_token).status_code == 200

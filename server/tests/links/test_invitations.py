@@ -141,3 +141,12 @@ def test_pending_claimant_cannot_read_the_member(relative, claim):
     response = relative.send_request("GET", f"/members/{claim['memberId']}/changes?since=0")
 
     assert read_error(response) == (404, "not_found")
+
+
+def test_patient_claim_needs_capacity_for_the_copy(start_api, relative, invitation):
+    relative.client = start_api(max_members_per_account=1).client
+    relative.create_member()
+
+    response = relative.send_claim(invitation["code"], is_patient=True)
+
+    assert read_error(response) == (409, "limit_exceeded")

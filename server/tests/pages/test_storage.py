@@ -1,4 +1,3 @@
-from io import BytesIO
 from uuid import uuid4
 
 import pytest
@@ -17,13 +16,18 @@ def create_storage(url, keys):
     return PageStorage(DevSettings(page_storage_url=str(url), page_encryption_keys=keys))
 
 
+def write_content(url, keys):
+    with create_storage(url, keys).create_file(FILE_ID) as write_chunk:
+        write_chunk(JPEG_BYTES)
+
+
 def read_content(url, keys, file_id=FILE_ID):
     return b"".join(create_storage(url, keys).read_file(file_id))
 
 
 @pytest.fixture
 def file_path(tmp_path):
-    create_storage(tmp_path, [OLD_KEY]).write_file(FILE_ID, BytesIO(JPEG_BYTES))
+    write_content(tmp_path, [OLD_KEY])
     return tmp_path / str(FILE_ID)
 
 
@@ -41,7 +45,7 @@ def test_old_file_is_readable_after_key_rotation(file_path):
 
 
 def test_new_file_is_encrypted_with_the_first_key(tmp_path):
-    create_storage(tmp_path, [NEW_KEY, OLD_KEY]).write_file(FILE_ID, BytesIO(JPEG_BYTES))
+    write_content(tmp_path, [NEW_KEY, OLD_KEY])
 
     assert read_content(tmp_path, [NEW_KEY]) == JPEG_BYTES
 
@@ -62,6 +66,6 @@ def test_substituted_file_is_detected(file_path):
 
 
 def test_storage_url_can_name_another_fsspec_filesystem():
-    create_storage("memory://pages", [OLD_KEY]).write_file(FILE_ID, BytesIO(JPEG_BYTES))
+    write_content("memory://pages", [OLD_KEY])
 
     assert read_content("memory://pages", [OLD_KEY]) == JPEG_BYTES

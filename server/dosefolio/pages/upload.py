@@ -1,24 +1,34 @@
-import os
+from collections.abc import AsyncIterable
 from dataclasses import dataclass
-from typing import BinaryIO
+from datetime import timedelta
 from uuid import UUID, uuid4
 
+import anyio
 import filetype
+from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from dosefolio.auth.dependencies import Caller
 from dosefolio.errors import ApiError, ErrorCode
 from dosefolio.live.events import publish_member_change
-from dosefolio.members.access import IS_ACCESSIBLE, get_member
+from dosefolio.members.access import get_member
 from dosefolio.members.models import MemberModel
 from dosefolio.pages.storage import PageStorage
 from dosefolio.records.models import RecordPageModel
 from dosefolio.records.schemas import MAX_PAGE_BYTES, PageMimeType
 from dosefolio.settings import Settings
 
+UPLOAD_TIMEOUT = timedelta(hours=2)
 HEADER_BYTES = 1024
 PDF_SIGNATURE = b"%PDF-"
+
+
+@dataclass(frozen=True)
+class ReceivedFile:
+    id: UUID
+    mime_type: PageMimeType
+    size_bytes: int
 
 
 @dataclass(frozen=True)
@@ -26,38 +36,43 @@ class PageUpload:
     """Attaches a file to an existing page row. No transaction is open during file I/O."""
 
     caller: Caller
+    storage: PageStorage
+    settings: Settings
     member_id: UUID
     record_id: UUID
     page_id: UUID
 
-    def check_access(self) -> None:
-        with self.caller.begin_transaction() as session:
-            self._lock_page(session)
-
-    def store_file(self, storage: PageStorage, settings: Settings, file: BinaryIO) -> UUID:
+    async def store_file(self, chunks: AsyncIterable[bytes]) -> UUID:
         """Return the page's storage key. A page that already has a file keeps it."""
-        size_bytes = _measure_size(file)
-        mime_type = _detect_mime_type(file)
-        file_id = uuid4()
-        file.seek(0)
-        storage.write_file(file_id, file)
+        await run_in_threadpool(self._check_access_and_quota)
+        file = await _receive_file(self.storage, chunks)
+        return await run_in_threadpool(self._attach_file, file)
+
+    def _check_access_and_quota(self) -> None:
+        """Refuse before the body is read, by the size that the page's row declares."""
+        with self.caller.begin_transaction() as session:
+            member, page = self._lock_page(session)
+            if page.storage_key is None:
+                _check_storage_quota(session, self.settings, member, page.size_bytes)
+
+    def _attach_file(self, file: ReceivedFile) -> UUID:
         try:
             with self.caller.begin_transaction() as session:
                 member, page = self._lock_page(session)
                 if page.storage_key is None:
-                    _check_storage_quota(session, settings, member.owner_user_id, size_bytes)
+                    _check_storage_quota(session, self.settings, member, file.size_bytes)
                     page.storage_key = uuid4()
-                    page.file_id = file_id
-                    page.mime_type = mime_type
-                    page.size_bytes = size_bytes
+                    page.file_id = file.id
+                    page.mime_type = file.mime_type
+                    page.size_bytes = file.size_bytes
                     page.version = member.increment_version()
                     publish_member_change(session, member)
         except ApiError:
             # After any other error the commit may have succeeded, so the file must stay.
-            storage.delete_file(file_id)
+            self.storage.delete_file(file.id)
             raise
-        if page.file_id != file_id:
-            storage.delete_file(file_id)
+        if page.file_id != file.id:
+            self.storage.delete_file(file.id)
         return page.storage_key
 
     def _lock_page(self, session: Session) -> tuple[MemberModel, RecordPageModel]:
@@ -68,31 +83,25 @@ class PageUpload:
         return member, page
 
 
-def get_stored_page(
-    session: Session, user_id: UUID, storage_key: UUID
-) -> tuple[RecordPageModel, UUID]:
-    """Return the page and its file id."""
-    page = session.scalar(
-        select(RecordPageModel)
-        .join(MemberModel)
-        .where(RecordPageModel.storage_key == storage_key, IS_ACCESSIBLE),
-        {"user_id": user_id},
-    )
-    if page is None or page.file_id is None:
-        raise ApiError(ErrorCode.NOT_FOUND, "storageKey matches none of the caller's pages.")
-    return page, page.file_id
+async def _receive_file(storage: PageStorage, chunks: AsyncIterable[bytes]) -> ReceivedFile:
+    """Encrypt `chunks` into a new file. A worker thread is held only while a chunk is written."""
+    file_id = uuid4()
+    header = b""
+    size_bytes = 0
+    async with contextmanager_in_threadpool(storage.create_file(file_id)) as write_chunk:
+        with anyio.move_on_after(UPLOAD_TIMEOUT.total_seconds()):
+            async for chunk in chunks:
+                size_bytes += len(chunk)
+                if size_bytes > MAX_PAGE_BYTES:
+                    raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"file exceeds {MAX_PAGE_BYTES=}.")
+                header += chunk[: HEADER_BYTES - len(header)]
+                await run_in_threadpool(write_chunk, chunk)
+            return ReceivedFile(file_id, _detect_mime_type(header), size_bytes)
+        message = f"The upload exceeded UPLOAD_TIMEOUT={UPLOAD_TIMEOUT}."
+        raise ApiError(ErrorCode.INVALID_REQUEST, message)
 
 
-def _measure_size(file: BinaryIO) -> int:
-    size_bytes = file.seek(0, os.SEEK_END)
-    if size_bytes > MAX_PAGE_BYTES:
-        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"{size_bytes=} exceeds {MAX_PAGE_BYTES=}.")
-    return size_bytes
-
-
-def _detect_mime_type(file: BinaryIO) -> PageMimeType:
-    file.seek(0)
-    header = file.read(HEADER_BYTES)
+def _detect_mime_type(header: bytes) -> PageMimeType:
     mime_type = filetype.guess_mime(header)
     # PDF readers accept leading bytes before the signature, and some web portals emit them.
     if mime_type is None and PDF_SIGNATURE in header:
@@ -105,12 +114,14 @@ def _detect_mime_type(file: BinaryIO) -> PageMimeType:
 
 
 def _check_storage_quota(
-    session: Session, settings: Settings, owner_user_id: UUID, size_bytes: int
+    session: Session, settings: Settings, member: MemberModel, size_bytes: int
 ) -> None:
     used_bytes = session.execute(
         select(func.coalesce(func.sum(RecordPageModel.size_bytes), 0))
         .join_from(RecordPageModel, MemberModel)
-        .where(MemberModel.owner_user_id == owner_user_id, RecordPageModel.file_id.is_not(None))
+        .where(
+            MemberModel.owner_user_id == member.owner_user_id, RecordPageModel.file_id.is_not(None)
+        )
     ).scalar_one()
     max_bytes = settings.max_page_bytes_per_account
     if used_bytes + size_bytes > max_bytes:
