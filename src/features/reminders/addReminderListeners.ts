@@ -13,7 +13,9 @@ import {
 import type {RootState, StartListening} from '../../shared/store/types';
 import {MINUTE_MS} from '../../shared/time';
 import {selectUser} from '../account/accountSlice';
-import {selectMemberDataById} from '../entities/selectors';
+import {changesReceived} from '../entities/entitiesSlice';
+import {selectMemberData, selectMemberDataById} from '../entities/selectors';
+import {notifyNewlyDueDoses} from './catchUpNotifications';
 import {reconcileNotifications} from './reconcileNotifications';
 import {timeZoneAcknowledged} from './remindersSlice';
 import {listNewRemoteMembers} from './timeZoneChange';
@@ -84,6 +86,19 @@ const addReconciliationListeners = (startListening: StartListening): void => {
   });
 };
 
+const addCatchUpListener = (startListening: StartListening): void => {
+  startListening({
+    actionCreator: changesReceived,
+    effect: async ({payload: page}, {dispatch, getOriginalState}) => {
+      const previousData = selectMemberData(getOriginalState(), page.member.id);
+      // A later page can hold the dose's answer.
+      if (previousData && !page.hasMore) {
+        await dispatch(notifyNewlyDueDoses(previousData));
+      }
+    },
+  });
+};
+
 /** Suppresses the time-zone question unless it is this phone that has changed zone. */
 const addRemoteMemberListener = (startListening: StartListening): void => {
   startListening({
@@ -104,5 +119,6 @@ const addRemoteMemberListener = (startListening: StartListening): void => {
 
 export const addReminderListeners = (startListening: StartListening): void => {
   addReconciliationListeners(startListening);
+  addCatchUpListener(startListening);
   addRemoteMemberListener(startListening);
 };

@@ -22,7 +22,8 @@ import {
   selectReminderSound,
 } from './remindersSlice';
 
-export type ReminderKind = 'reminder' | 'followUp15' | 'followUp30' | 'snooze';
+export type ReminderKind =
+  'reminder' | 'followUp15' | 'followUp30' | 'snooze' | 'catchUp';
 
 type Message = Pick<NotificationRequest, 'body' | 'actions'>;
 
