@@ -1,26 +1,23 @@
 import type {AppStore} from '../src/app/store/createStore';
 import {answerDoses} from '../src/features/doses/answerDoses';
+import {findReviewError} from '../src/features/medicineForm/findReviewError';
 import {createEditOrigin} from '../src/features/medicineForm/formOrigin';
 import {
   ALL_TIMES_KEY,
   type MedicineFormValues,
 } from '../src/features/medicineForm/formValues';
-import {
-  createReview,
-  findReviewError,
-} from '../src/features/medicineForm/review';
+import {createReview} from '../src/features/medicineForm/review';
 import {saveMedicine} from '../src/features/medicineForm/saveMedicine';
 import {listScheduleVersions} from '../src/features/medicines/scheduleVersions';
 import {calculateStock} from '../src/features/stock/calculateStock';
+import type {Mutation} from '../src/shared/api/types';
 import {createTestStore, getMemberData} from './createTestStore';
 import {MEMBER_ID} from './factories/accounts';
-import {
-  createMedicineMutations,
-  createSchedule,
-  type MedicineOptions,
-} from './factories/medicines';
+import {createEditableMedicine, MEDICINE_ID} from './factories/medicineChanges';
+import {createSchedule, type MedicineOptions} from './factories/medicines';
 
-export const MEDICINE_ID = '66666666-6666-4666-8666-666666666666';
+export const FROM_NOW = {changeDateChoice: 'today'} as const;
+export const FROM_TOMORROW = {changeDateChoice: 'tomorrow'} as const;
 
 type Changes = Partial<MedicineFormValues>;
 
@@ -61,10 +58,11 @@ const createEditReview = (store: AppStore, edits: Edit[]) => {
 export const createEditFixture = async (
   now: string,
   medicine: MedicineOptions = {},
+  storedEdits: Mutation[] = [],
 ) => {
   const {store, services} = await createTestStore({
     now: `2027-${now}Z`,
-    mutations: createMedicineMutations({id: MEDICINE_ID, ...medicine}),
+    mutations: [...createEditableMedicine(medicine), ...storedEdits],
   });
 
   const saveEdit = async (...edits: Edit[]) => {

@@ -17,7 +17,7 @@ import {
 import type {MemberData} from '../entities/memberData';
 import {isAsNeeded} from '../medicines/regimen';
 import {copyTimeline} from './copyTimeline';
-import {listConflictOptions} from './scheduleConflicts';
+import {listConflictingHeadIds} from './scheduleConflicts';
 
 export type ResumeDecision = 'resume' | 'keepPaused' | 'stop';
 
@@ -25,15 +25,6 @@ type CreateModeChange = (
   context: MutationContext,
   state: MedicineState,
 ) => Mutation[];
-
-/** Pausing or resuming does not say which of two conflicting schedules is right. */
-const listConflictingHeadIds = (
-  {data, now}: MutationContext,
-  {medicine}: MedicineState,
-): string[] =>
-  listConflictOptions(data, medicine.id, now)
-    .slice(1)
-    .flatMap(option => option.headIds);
 
 export const isResumable = ({status}: MedicineState): boolean =>
   status === 'paused' || status === 'stopped';
@@ -47,7 +38,7 @@ const createPause: CreateModeChange = (context, state) =>
           context.now,
         ),
         getMode: () => 'paused',
-        keptHeadIds: listConflictingHeadIds(context, state),
+        keptHeadIds: listConflictingHeadIds(context, state.medicine.id),
       })
     : [];
 
@@ -71,7 +62,7 @@ const createResumption: CreateModeChange = (context, state) =>
           convertToLocalTime(context.now, context.data.member.timeZone),
         ),
         getMode: version => (isAsNeeded(version) ? 'as_needed' : 'scheduled'),
-        keptHeadIds: listConflictingHeadIds(context, state),
+        keptHeadIds: listConflictingHeadIds(context, state.medicine.id),
       })
     : [];
 

@@ -1,17 +1,15 @@
-import {v4 as createUuid} from 'uuid';
 import type {Mutation, ScheduleVersion} from '../../shared/api/types';
 import type {LocalDateTime} from '../../shared/time';
 import type {MutationContext} from '../entities/commitMutations';
+import type {VersionTimeline} from '../medicines/scheduleVersions';
 import {
-  getSuccessorFields,
-  listScheduleVersions,
-  type VersionTimeline,
-} from '../medicines/scheduleVersions';
+  createSuccessorVersions,
+  createVersionMutation,
+} from './createSuccessorVersions';
 
 type CopyOptions = {
   effectiveFrom: LocalDateTime;
   getMode: (version: ScheduleVersion) => ScheduleVersion['mode'];
-  /** Head versions that stay heads, so that a conflict with them is still asked about. */
   keptHeadIds?: string[];
 };
 
@@ -20,27 +18,14 @@ type CopyOptions = {
  * version. A new version overrides every pending one, so without the copies they would be lost.
  */
 export const copyTimeline = (
-  {data, userId, now}: MutationContext,
+  context: MutationContext,
   {version, pendingVersions}: VersionTimeline,
   {effectiveFrom, getMode, keptHeadIds = []}: CopyOptions,
 ): Mutation[] => {
-  const versions = [...listScheduleVersions(data, version.medicineId)];
-  const mutations: Mutation[] = [];
-  for (const source of [{...version, effectiveFrom}, ...pendingVersions]) {
-    const {sequenceNumber, replacedVersionIds} = getSuccessorFields(versions);
-    const row = {
-      ...source,
-      id: createUuid(),
-      sequenceNumber,
-      replacedVersionIds: replacedVersionIds.filter(
-        id => !keptHeadIds.includes(id),
-      ),
-      mode: getMode(source),
-      createdAt: now,
-      createdByUserId: userId,
-    };
-    versions.push(row);
-    mutations.push({operation: 'create', entityType: 'scheduleVersions', row});
-  }
-  return mutations;
+  const copies = [{...version, effectiveFrom}, ...pendingVersions].map(
+    source => ({...source, mode: getMode(source)}),
+  );
+  return createSuccessorVersions(context, copies, keptHeadIds).map(
+    createVersionMutation,
+  );
 };

@@ -7,7 +7,7 @@ import {
   listScheduleVersions,
 } from '../medicines/scheduleVersions';
 import {findLinkedUserName} from '../members/memberIdentity';
-import {isSameRegimen} from './isSameRegimen';
+import {isSameDosage} from './dosage';
 import {listAncestorVersions} from './scheduleConflicts';
 
 const RECENT_CHANGE_MS = 2 * DAY_MS;
@@ -49,7 +49,7 @@ const getChangeKind = (
       return 'restarted';
     }
   }
-  return isSameRegimen(version, previousVersion) ? 'confirmed' : 'changed';
+  return isSameDosage(version, previousVersion) ? 'confirmed' : 'changed';
 };
 
 /** A pending version is copied in the same save as the change that would override it. */
@@ -64,7 +64,7 @@ const isCopyOfPendingVersion = (
     ancestors.some(
       ancestor =>
         ancestor.effectiveFrom === version.effectiveFrom &&
-        isSameRegimen(ancestor, version),
+        isSameDosage(ancestor, version),
     )
   );
 };
@@ -87,7 +87,7 @@ const findChange = (
     medicine,
     version,
     previousVersion,
-    isOverridden: !isSameRegimen(version, versionInForce),
+    isOverridden: !isSameDosage(version, versionInForce),
   };
 };
 

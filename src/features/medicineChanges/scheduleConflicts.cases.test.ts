@@ -22,18 +22,23 @@ const listOptionTimes = (data: MemberData) =>
     ({head}) => head.schedules[0]?.timeOfDay,
   );
 
+const getOption = (data: MemberData, timeOfDay: string) => {
+  const option = listConflictOptions(data, MEDICINE_ID, NOW).find(
+    ({head}) => head.schedules[0]?.timeOfDay === timeOfDay,
+  );
+  if (!option) {
+    throw new Error(`no conflict option has timeOfDay=${timeOfDay}`);
+  }
+  return option;
+};
+
 const createResolvedStore = async (
   timeOfDay: string,
   {edits = conflictingEdits, resolvedAt = '2027-02-01T07:00'} = {},
 ) => {
   const medicineStore = await createMedicineStore({}, edits);
   const {store, getData, setTime} = medicineStore;
-  const option = listConflictOptions(getData(), MEDICINE_ID, NOW).find(
-    ({head}) => head.schedules[0]?.timeOfDay === timeOfDay,
-  );
-  if (!option) {
-    throw new Error(`no conflict option has timeOfDay=${timeOfDay}`);
-  }
+  const option = getOption(getData(), timeOfDay);
   setTime(resolvedAt);
   await store.dispatch(resolveScheduleConflict(MEMBER_ID, option));
   return medicineStore;
@@ -109,6 +114,34 @@ test('pausing leaves the conflict open', async () => {
   const {store, getData} = await createMedicineStore({}, conflictingEdits);
   await store.dispatch(pauseMedicines(MEMBER_ID, [MEDICINE_ID]));
   expect(listOptionTimes(getData())).toEqual(['10:00', '09:00']);
+});
+
+test.each(['09:00', '10:00'])(
+  'choosing %s during a pause leaves the medicine paused',
+  async timeOfDay => {
+    const {store, getData, listDosesBetween} = await createMedicineStore(
+      {},
+      conflictingEdits,
+    );
+    await store.dispatch(pauseMedicines(MEMBER_ID, [MEDICINE_ID]));
+
+    await store.dispatch(
+      resolveScheduleConflict(MEMBER_ID, getOption(getData(), timeOfDay)),
+    );
+
+    expect(listDosesBetween('2027-02-01', '2027-02-07')).toEqual([]);
+  },
+);
+
+test('choosing an edit over a concurrent pause gives its doses', async () => {
+  const edits = [
+    createEdit({schedules: createOnceDaily('09:00')}),
+    createEdit({mode: 'paused', createdAt: Date.parse('2027-02-01T06:30Z')}),
+  ];
+  const {listDosesBetween} = await createResolvedStore('09:00', {edits});
+  expect(listDosesBetween('2027-02-01', '2027-02-01')).toMatchObject([
+    {timeOfDay: '09:00'},
+  ]);
 });
 
 test('stopping resolves the conflict', async () => {

@@ -1,6 +1,7 @@
 import {zip} from 'es-toolkit';
 import type {ScheduleVersion} from '../../shared/api/types';
 import {buildLocalDateTime, convertToLocalTime} from '../../shared/time';
+import type {MutationContext} from '../entities/commitMutations';
 import type {MemberData} from '../entities/memberData';
 import {
   findVersionTimeline,
@@ -8,7 +9,7 @@ import {
   listScheduleVersions,
   type VersionTimeline,
 } from '../medicines/scheduleVersions';
-import {isSameRegimen} from './isSameRegimen';
+import {isSameDosage} from './dosage';
 
 /** The schedule as one phone had it before it received the other phone's change. */
 export type ConflictOption = VersionTimeline & {
@@ -36,13 +37,37 @@ const isSameTimeline = (
   second: VersionTimeline,
 ): boolean =>
   first.version.mode === second.version.mode &&
-  isSameRegimen(first.version, second.version) &&
+  isSameDosage(first.version, second.version) &&
   first.pendingVersions.length === second.pendingVersions.length &&
   zip(first.pendingVersions, second.pendingVersions).every(
     ([firstPending, secondPending]) =>
       firstPending.effectiveFrom === secondPending.effectiveFrom &&
-      isSameRegimen(firstPending, secondPending),
+      isSameDosage(firstPending, secondPending),
   );
+
+/** A pause that follows both edits holds for either schedule, since only Resume ends it. */
+const applyLaterPause = (
+  option: ConflictOption,
+  latestOption: ConflictOption,
+): ConflictOption => {
+  const pauseVersion = (version: ScheduleVersion): ScheduleVersion => ({
+    ...version,
+    mode: 'paused',
+  });
+  const pausedOption = {
+    ...option,
+    version: pauseVersion(option.version),
+    pendingVersions: option.pendingVersions.map(pauseVersion),
+  };
+  const isPausedLater =
+    latestOption.version.mode === 'paused' &&
+    latestOption.version.sequenceNumber > option.head.sequenceNumber;
+  return isPausedLater &&
+    option.version.mode !== 'stopped' &&
+    !isSameTimeline(pausedOption, latestOption)
+    ? pausedOption
+    : option;
+};
 
 /**
  * Returns the distinct schedules that phones entered concurrently, the last in order first, or
@@ -73,5 +98,20 @@ export const listConflictOptions = (
       options.push({...timeline, head, headIds: [head.id]});
     }
   }
-  return options.length > 1 ? options : [];
+  const [latestOption, ...otherOptions] = options;
+  return latestOption && otherOptions.length > 0
+    ? [
+        latestOption,
+        ...otherOptions.map(option => applyLaterPause(option, latestOption)),
+      ]
+    : [];
 };
+
+/** Returns the heads that a change must keep when it does not say which schedule is right. */
+export const listConflictingHeadIds = (
+  {data, now}: MutationContext,
+  medicineId: string,
+): string[] =>
+  listConflictOptions(data, medicineId, now)
+    .slice(1)
+    .flatMap(option => option.headIds);

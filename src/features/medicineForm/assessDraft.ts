@@ -1,6 +1,7 @@
 import {compact, isEqual, pick, sumBy, uniqWith} from 'es-toolkit';
 import {
   buildLocalDateTime,
+  HOUR_MS,
   splitLocalDateTime,
   type LocalTime,
 } from '../../shared/time';
@@ -17,6 +18,9 @@ import {getEffectiveFrom, previewDraft} from './createVersions';
 import type {Draft} from './draft';
 import {findLastUnchangedDose, listDateOccurrences} from './findOccurrences';
 
+// A longer delay usually means that a time has moved back across midnight, skipping a night.
+const MAX_UNANNOUNCED_DELAY_MS = 12 * HOUR_MS;
+
 export type DoseAmount = Pick<
   DoseOccurrence,
   'doseQty' | 'doseUnit' | 'strength'
@@ -24,7 +28,7 @@ export type DoseAmount = Pick<
 
 export type ChangeWarning =
   | {kind: 'droppedDose'; dose: LocalTime}
-  | {kind: 'shorterGap'; gapMs: number; usualGapMs: number}
+  | {kind: 'changedGap'; gapMs: number; usualGapMs: number}
   | {kind: 'mixedTotal'; totals: DoseAmount[]};
 
 export type Assessment = {
@@ -74,7 +78,7 @@ const listDroppedDoses = (before: Outcome, after: Outcome): LocalTime[] => {
   return isNextDoseKept ? [] : [before.nextDose];
 };
 
-const findShorterGap = (
+const findChangedGap = (
   lastDose: DoseOccurrence | null,
   before: Outcome,
   after: Outcome,
@@ -84,7 +88,13 @@ const findShorterGap = (
   }
   const gapMs = measureGapMs(lastDose, after.nextDose);
   const usualGapMs = measureGapMs(lastDose, before.nextDose);
-  return gapMs < usualGapMs ? {kind: 'shorterGap', gapMs, usualGapMs} : null;
+  // A delay to a later date is announced as a dropped dose.
+  const isDelayed =
+    after.nextDose.localDate === before.nextDose.localDate &&
+    gapMs > usualGapMs + MAX_UNANNOUNCED_DELAY_MS;
+  return gapMs < usualGapMs || isDelayed
+    ? {kind: 'changedGap', gapMs, usualGapMs}
+    : null;
 };
 
 const findMixedTotal = (
@@ -92,7 +102,11 @@ const findMixedTotal = (
   before: Outcome,
   after: Outcome,
 ): ChangeWarning | null => {
-  if (!state || isAsNeeded(dosage) || after.todayDoses.length === 0) {
+  if (
+    !state ||
+    isAsNeeded(dosage) ||
+    after.nextDose?.localDate !== localNow.localDate
+  ) {
     return null;
   }
   const enteredAmounts = listSchedulesOnDate(
@@ -131,7 +145,7 @@ export const assessDraft = (draft: Draft): Assessment => {
           dose: {localDate, timeOfDay},
         }),
       ),
-      findShorterGap(lastDose, before, after),
+      findChangedGap(lastDose, before, after),
       findMixedTotal(draft, before, after),
     ]),
   };

@@ -8,7 +8,7 @@ import {
   isTaperStepOngoing,
   listDoseWeekdays,
 } from './activeChoices';
-import type {Dosage} from './dosage';
+import type {Dosage} from '../medicineChanges/dosage';
 import {
   ALL_TIMES_KEY,
   ISO_WEEKDAYS,

@@ -3,7 +3,7 @@ import type {Schedule} from '../../shared/api/types';
 import {countDaysBetween} from '../../shared/time';
 import {formatQuantityInput} from '../medicines/quantity';
 import {isAsNeeded, isTaper} from '../medicines/regimen';
-import type {Dosage} from './dosage';
+import type {Dosage} from '../medicineChanges/dosage';
 import {
   ALL_TIMES_KEY,
   createEmptyAmounts,

@@ -1,27 +1,18 @@
-import {v4 as createUuid} from 'uuid';
 import type {ScheduleVersion} from '../../shared/api/types';
 import {buildLocalDateTime, type LocalDateTime} from '../../shared/time';
 import type {DoseOccurrence} from '../doses/dose';
 import {getImmediateEffectiveFrom} from '../doses/getImmediateEffectiveFrom';
 import type {MemberData} from '../entities/memberData';
 import {upsertRows} from '../entities/upsertRows';
-import {isAsNeeded} from '../medicines/regimen';
 import {
-  getSuccessorFields,
-  listScheduleVersions,
-} from '../medicines/scheduleVersions';
+  createSuccessorVersions,
+  type VersionContent,
+} from '../medicineChanges/createSuccessorVersions';
+import {listConflictingHeadIds} from '../medicineChanges/scheduleConflicts';
+import {isAsNeeded} from '../medicines/regimen';
 import {carryOverDoseTimeIds, type DoseTime} from './carryOverDoseTimeIds';
 import type {Draft} from './draft';
 import {listDateOccurrences} from './findOccurrences';
-
-type VersionContent = Omit<
-  ScheduleVersion,
-  | 'id'
-  | 'sequenceNumber'
-  | 'replacedVersionIds'
-  | 'createdAt'
-  | 'createdByUserId'
->;
 
 /** Today's doses are included because an earlier edit can have removed the time of one. */
 const listPreviousTimes = (draft: Draft): DoseTime[] => [
@@ -60,18 +51,12 @@ const chainVersions = (
   contents: VersionContent[],
   userId: string,
 ): ScheduleVersion[] => {
-  const storedVersions = listScheduleVersions(data, origin.medicineId);
-  const versions: ScheduleVersion[] = [];
-  for (const content of contents) {
-    versions.push({
-      ...content,
-      ...getSuccessorFields([...storedVersions, ...versions]),
-      id: createUuid(),
-      createdAt: now,
-      createdByUserId: userId,
-    });
-  }
-  return versions;
+  const context = {data, now, userId};
+  return createSuccessorVersions(
+    context,
+    contents,
+    listConflictingHeadIds(context, origin.medicineId),
+  );
 };
 
 const previewContents = (
@@ -120,7 +105,7 @@ export const getEffectiveFrom = (draft: Draft): LocalDateTime => {
  * cancelled by repeating the version in force, and kept by repeating it after the edit.
  */
 const listContents = (draft: Draft): VersionContent[] => {
-  const {state, values, localNow} = draft;
+  const {state, values, localNow, inactiveMode} = draft;
   const contents: VersionContent[] = [];
   if (state?.pendingVersions.length && values.keepsPlannedChange === false) {
     contents.push({
@@ -133,9 +118,9 @@ const listContents = (draft: Draft): VersionContent[] => {
     contents.push(createEnteredContent(draft, effectiveFrom));
     if (state && values.keepsPlannedChange) {
       contents.push(
-        ...state.pendingVersions.filter(
-          version => version.effectiveFrom > effectiveFrom,
-        ),
+        ...state.pendingVersions
+          .filter(version => version.effectiveFrom > effectiveFrom)
+          .map(version => ({...version, mode: inactiveMode ?? version.mode})),
       );
     }
   }

@@ -5,7 +5,7 @@ import {formatTimes} from '../medicines/describeSchedule';
 import {formatDose, formatMedicineName} from '../medicines/formatDose';
 import {parseQuantity} from '../medicines/quantity';
 import {calculateStock} from '../stock/calculateStock';
-import type {Dosage} from './dosage';
+import type {Dosage} from '../medicineChanges/dosage';
 import type {DosageValues, MedicineFormValues} from './formValues';
 import {normalizeText, requireValue} from './readValues';
 import type {Review} from './review';

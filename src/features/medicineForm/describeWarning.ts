@@ -38,8 +38,8 @@ export const describeWarning = (
       return t('warnings.droppedDose', {
         time: formatDoseTime(warning.dose, today, formatter),
       });
-    case 'shorterGap':
-      return t('warnings.shorterGap', {
+    case 'changedGap':
+      return t('warnings.changedGap', {
         gap: formatDuration(warning.gapMs),
         usualGap: formatDuration(warning.usualGapMs),
       });

@@ -1,5 +1,5 @@
 import {isEqual} from 'es-toolkit';
-import type {Schedule} from '../../shared/api/types';
+import type {Schedule, ScheduleVersion} from '../../shared/api/types';
 import {
   addDays,
   convertToLocalTime,
@@ -10,7 +10,12 @@ import {getMedicineState, type MedicineState} from '../doses/medicineState';
 import type {MemberData} from '../entities/memberData';
 import {isTaper} from '../medicines/regimen';
 import {convertToDosage} from './convertToDosage';
-import {isSameDosage, isSameProduct, type Dosage} from './dosage';
+import {convertToDosageValues} from './convertToDosageValues';
+import {
+  isSameDosage,
+  isSameProduct,
+  type Dosage,
+} from '../medicineChanges/dosage';
 import type {FormOrigin} from './formOrigin';
 import type {MedicineFormValues} from './formValues';
 
@@ -26,6 +31,8 @@ export type Draft = DraftContext & {
   localNow: LocalTime;
   /** Null for a new medicine. */
   state: MedicineState | null;
+  /** The version in force, if its dosage took effect while the form was open. */
+  concurrentVersion: ScheduleVersion | null;
   dosage: Dosage;
   /** Always true for a new or restarted medicine. */
   hasDosageChange: boolean;
@@ -83,7 +90,12 @@ export const createDraft = (
   const today = localNow.localDate;
   const medicine = data.medicines[origin.medicineId];
   const state = medicine ? getMedicineState(data, medicine, now) : null;
-  const previous = convertToDosage(origin.initialValues);
+  const baseVersion = values.baseVersionId
+    ? data.scheduleVersions[values.baseVersionId]
+    : undefined;
+  const previous = convertToDosage(
+    baseVersion ? convertToDosageValues(baseVersion) : origin.initialValues,
+  );
   const entered = convertToDosage(values);
 
   const isEdit = origin.kind === 'edit';
@@ -110,6 +122,10 @@ export const createDraft = (
     values,
     localNow,
     state,
+    concurrentVersion:
+      state && baseVersion && !isSameDosage(baseVersion, state.version)
+        ? state.version
+        : null,
     dosage: movesStartDate
       ? convertToDosage({...values, startDate: changeDate})
       : entered,

@@ -4,6 +4,8 @@ import {
   changeTime,
   createDailyVersion,
   createEditFixture,
+  FROM_NOW,
+  FROM_TOMORROW,
 } from '../../../test/editMedicine';
 import {MEMBER_ID} from '../../../test/factories/accounts';
 import {createSchedule} from '../../../test/factories/medicines';
@@ -12,9 +14,6 @@ import {HOUR_MS} from '../../shared/time';
 import {listDoses} from '../doses/listDoses';
 import {undoAnswers} from '../doses/undoAnswers';
 import {reconcileNotifications} from '../reminders/reconcileNotifications';
-
-const FROM_NOW = {changeDateChoice: 'today'} as const;
-const FROM_TOMORROW = {changeDateChoice: 'tomorrow'} as const;
 
 test('adds no dose today when a taken 08:00 is changed to 09:00', async () => {
   const {store, takeDose, saveEdit} = await createEditFixture('02-01T08:30');
@@ -161,6 +160,6 @@ test('warns of a one-hour gap when 23:30 is changed to 00:30 from tomorrow', asy
 
   expect(dateOptions[1]).toMatchObject({
     choice: 'tomorrow',
-    warnings: [{kind: 'shorterGap', gapMs: HOUR_MS, usualGapMs: 24 * HOUR_MS}],
+    warnings: [{kind: 'changedGap', gapMs: HOUR_MS, usualGapMs: 24 * HOUR_MS}],
   });
 });

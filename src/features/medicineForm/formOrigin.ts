@@ -6,11 +6,13 @@ import {
   countDaysBetween,
   type LocalDate,
 } from '../../shared/time';
-import {getMedicineState, isPastMedicine} from '../doses/medicineState';
+import {getMedicineState, type MedicineState} from '../doses/medicineState';
 import type {MemberData} from '../entities/memberData';
+import {findFirstDoseAfterResuming} from '../medicineChanges/changeMedicineMode';
 import {formatQuantityInput} from '../medicines/quantity';
+import {isAsNeeded} from '../medicines/regimen';
 import {convertToDosageValues} from './convertToDosageValues';
-import type {Dosage} from './dosage';
+import type {Dosage} from '../medicineChanges/dosage';
 import {
   createEmptyFormValues,
   type DosageValues,
@@ -31,7 +33,7 @@ export const MEDICINE_COLORS: Medicine['color'][] = [
  * that arrives from another phone in the meantime is not reverted.
  */
 export type FormOrigin = {
-  /** `restart` begins a stopped or finished medicine again. */
+  /** `restart` begins a course that has no dose left again. */
   kind: 'add' | 'edit' | 'restart';
   medicineId: string;
   wasStockTracked: boolean;
@@ -75,6 +77,17 @@ const createRestartValues = (
     : values;
 };
 
+/** A stopped medicine with doses left keeps its dates, so that no interval or taper begins again. */
+const isCourseOver = (
+  data: MemberData,
+  state: MedicineState,
+  now: number,
+): boolean =>
+  state.status === 'finished' ||
+  (state.status === 'stopped' &&
+    !isAsNeeded(state.version) &&
+    findFirstDoseAfterResuming(data, state, now) === null);
+
 /** Returns null when the member has no such medicine. */
 export const createEditOrigin = (
   data: MemberData,
@@ -87,7 +100,7 @@ export const createEditOrigin = (
     return null;
   }
   const today = convertToLocalTime(now, data.member.timeZone).localDate;
-  const isRestart = isPastMedicine(state);
+  const isRestart = isCourseOver(data, state, now);
   const dosageValues = isRestart
     ? createRestartValues(state.version, today)
     : convertToDosageValues(state.version);
@@ -105,6 +118,7 @@ export const createEditOrigin = (
       color: medicine.color,
       recordId: medicine.recordId,
       refillThreshold: formatQuantityInput(medicine.refillThreshold),
+      baseVersionId: state.version.id,
     },
   };
 };

@@ -20,6 +20,7 @@ export type FormPage =
   | 'start'
   | 'end'
   | 'stock'
+  | 'food'
   | 'directions'
   | 'color'
   | 'prescription';
@@ -59,6 +60,7 @@ export const PAGE_DEFINITIONS: Record<FormPage, PageDefinition> = {
     fieldNames: ['courseDayCount', 'courseDoseCount', 'endDate'],
   },
   stock: {stepNumber: 4, fieldNames: ['stockQuantity', 'refillThreshold']},
+  food: {stepNumber: 4, fieldNames: []},
   directions: {stepNumber: 4, fieldNames: ['instructions']},
   color: {stepNumber: 4, fieldNames: []},
   prescription: {stepNumber: 4, fieldNames: []},

@@ -82,6 +82,8 @@ export type MedicineFormValues = DosageValues & {
   changeDateChoice: DateChoice | null;
   changeDate: LocalDate | null;
   keepsPlannedChange: boolean | null;
+  /** The stored version that the user has seen. Null for a new medicine. */
+  baseVersionId: string | null;
 };
 
 export const createEmptyAmounts = (): Amounts => ({[ALL_TIMES_KEY]: ''});
@@ -135,4 +137,5 @@ export const createEmptyFormValues = (
   changeDateChoice: null,
   changeDate: addDays(today, 2),
   keepsPlannedChange: null,
+  baseVersionId: null,
 });

@@ -1,12 +1,14 @@
 import {
   changeAmount,
+  changeTime,
   createDailyVersion,
   createEditFixture,
 } from '../../../test/editMedicine';
 import {createSchedule} from '../../../test/factories/medicines';
 import {createDateTimeFormatter} from '../../shared/time';
 import {describeWarning} from './describeWarning';
-import {findReviewError, type Review} from './review';
+import {findReviewError} from './findReviewError';
+import type {Review} from './review';
 
 const formatter = createDateTimeFormatter({
   uses24HourClock: true,
@@ -62,6 +64,28 @@ test('warns when a weekly dose moves to a day that has passed this week', async 
   expect(describeFromNowWarnings(reviewEdit({weekdays: [1]}))).toEqual([
     'Leaves out the dose on 5\u00A0February at 08:00.',
   ]);
+});
+
+test('warns when a dose moves from after midnight to before it', async () => {
+  const {reviewEdit} = await createEditFixture('02-02T12:00', {
+    version: createDailyVersion('00:30'),
+  });
+
+  expect(
+    describeFromNowWarnings(reviewEdit(changeTime('00:30', '23:30'))),
+  ).toEqual([
+    'That is 1 day 23 hours after the dose before it, instead of 1 day.',
+  ]);
+});
+
+test('does not repeat a dropped dose as a total for today', async () => {
+  const {reviewEdit} = await createEditFixture('02-02T12:00', {
+    version: createDailyVersion('08:00', '20:00'),
+  });
+
+  expect(
+    describeFromNowWarnings(reviewEdit({frequency: 'weekdays', weekdays: [3]})),
+  ).toEqual(['Leaves out the dose today at 20:00.']);
 });
 
 test('does not offer today for the next dose once its time has passed', async () => {
@@ -140,6 +164,20 @@ describe('with a change planned for tomorrow', () => {
       changeDateChoice: 'tomorrow',
     });
 
-    expect(findReviewError(review)?.message).toMatch(/begins on that day/);
+    expect(findReviewError(review)?.message).toMatch(/begins by that day/);
+  });
+
+  test('refuses to keep it when it would replace a new interval before its first dose', async () => {
+    const {reviewEdit} = await createFixture();
+
+    const review = reviewEdit({
+      frequency: 'everyNDays',
+      intervalDays: '7',
+      keepsPlannedChange: true,
+      changeDateChoice: 'date',
+      changeDate: '2027-02-08',
+    });
+
+    expect(findReviewError(review)?.message).toMatch(/begins by that day/);
   });
 });

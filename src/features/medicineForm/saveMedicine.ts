@@ -4,6 +4,7 @@ import type {Medicine, Mutation} from '../../shared/api/types';
 import type {AppThunk} from '../../shared/store/types';
 import {convertToInstant, splitLocalDateTime} from '../../shared/time';
 import {commitMutations} from '../entities/commitMutations';
+import {createVersionMutation} from '../medicineChanges/createSuccessorVersions';
 import {createVersions, getEffectiveFrom} from './createVersions';
 import {createDraft, type Draft} from './draft';
 import type {FormOrigin} from './formOrigin';
@@ -102,11 +103,7 @@ export const saveMedicine = (
     const draft = createDraft(origin, values, context);
     return [
       ...createMedicineMutations(draft),
-      ...createVersions(draft, context.userId).map((row): Mutation => ({
-        operation: 'create',
-        entityType: 'scheduleVersions',
-        row,
-      })),
+      ...createVersions(draft, context.userId).map(createVersionMutation),
       ...createPlannedCountDeletions(draft),
       ...createStockCountMutations(draft),
     ];

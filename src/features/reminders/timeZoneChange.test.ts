@@ -6,6 +6,7 @@ import {getMemberData} from '../../../test/createTestStore';
 import {MEMBER_ID} from '../../../test/factories/accounts';
 import type {Member} from '../../shared/api/types';
 import {commitAction} from '../../shared/store/commitAction';
+import {pauseMedicines} from '../medicineChanges/changeMedicineMode';
 import {memberNotificationsChanged} from '../members/memberSettingsSlice';
 import {
   answerTimeZoneQuestion,
@@ -122,6 +123,17 @@ test('reminders keep the member’s zone while the question is unanswered', asyn
   expect(await driver.listPendingOn('2027-02-01')).toContain(
     '2027-02-01T20:00Z reminder',
   );
+});
+
+test('a paused medicine does not ring when an earlier zone is adopted', async () => {
+  const driver = await createDriver();
+  await driver.setTimeZone('Pacific/Honolulu');
+  const medicineIds = Object.keys(getMemberData(driver.store).medicines);
+  await driver.dispatch(pauseMedicines(MEMBER_ID, medicineIds));
+
+  await driver.dispatch(answerTimeZoneQuestion(MEMBER_ID, 'Pacific/Honolulu'));
+
+  expect(await driver.listPendingOn('2027-02-01')).toEqual([]);
 });
 
 test.each([

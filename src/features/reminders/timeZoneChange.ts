@@ -1,14 +1,17 @@
 import {maxBy} from 'es-toolkit';
 import type {Member} from '../../shared/api/types';
+import {commitAction} from '../../shared/store/commitAction';
 import {selectDeviceTimeZone} from '../../shared/store/deviceSlice';
 import type {AppThunk, RootState} from '../../shared/store/types';
 import {addDays, convertToLocalTime} from '../../shared/time';
 import {selectUserId} from '../account/accountSlice';
 import {isScheduledDose} from '../doses/dose';
 import {listDoses} from '../doses/listDoses';
-import {mutationsQueued} from '../entities/entitiesSlice';
+import {applyMutations} from '../entities/applyMutation';
+import {commitMutations} from '../entities/commitMutations';
 import type {MemberData} from '../entities/memberData';
 import {selectMemberData, selectMemberDataById} from '../entities/selectors';
+import {createTimeZoneMutations} from '../medicineChanges/createTimeZoneMutations';
 import {isOwnMember} from '../members/memberIdentity';
 import {isInDeviceTimeZone} from './isInDeviceTimeZone';
 import {listPendingReminders} from './listPendingReminders';
@@ -67,7 +70,11 @@ export const getTimeZoneOutcome = (
   timeZone: string,
   now: number,
 ): TimeZoneOutcome => {
-  const movedData = {...data, member: {...data.member, timeZone}};
+  const context = {data, now, userId: data.member.ownerUserId};
+  const movedData = applyMutations(
+    data,
+    createTimeZoneMutations(context, timeZone),
+  );
   const today = convertToLocalTime(now, data.member.timeZone).localDate;
   const dateRange = {
     startDate: addDays(today, -LAST_DOSE_SEARCH_DAY_COUNT),
@@ -96,19 +103,20 @@ export const getTimeZoneOutcome = (
 /** `timeZone` is the member's current zone, to keep it, or the phone's. */
 export const answerTimeZoneQuestion =
   (memberId: string, timeZone: string): AppThunk =>
-  (_dispatch, _getState, {persistence}) =>
-    persistence.commit(state => {
-      const deviceTimeZone = selectDeviceTimeZone(state);
-      if (timeZone !== deviceTimeZone) {
-        return [timeZoneAcknowledged({memberId, timeZone: deviceTimeZone})];
-      }
-      return [
-        mutationsQueued({
-          memberId,
-          mutations: [
-            {operation: 'update', entityType: 'member', fields: {timeZone}},
-          ],
-        }),
-        deviceTimeZoneAdopted({memberId}),
-      ];
-    });
+  async (dispatch, getState) => {
+    const deviceTimeZone = selectDeviceTimeZone(getState());
+    if (timeZone === deviceTimeZone) {
+      await dispatch(commitAction(deviceTimeZoneAdopted({memberId})));
+      await dispatch(
+        commitMutations(memberId, context =>
+          createTimeZoneMutations(context, timeZone),
+        ),
+      );
+    } else {
+      await dispatch(
+        commitAction(
+          timeZoneAcknowledged({memberId, timeZone: deviceTimeZone}),
+        ),
+      );
+    }
+  };

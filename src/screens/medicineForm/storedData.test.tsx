@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {getMemberData} from '../../../test/createTestStore';
-import {createDailyVersion, MEDICINE_ID} from '../../../test/editMedicine';
+import {createDailyVersion} from '../../../test/editMedicine';
+import {MEDICINE_ID} from '../../../test/factories/medicineChanges';
 import {
   createMedicineMutations,
   type MedicineOptions,

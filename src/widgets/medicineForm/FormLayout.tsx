@@ -25,6 +25,7 @@ import {
   ScreenTitle,
   Text,
 } from '../../shared/ui';
+import {useRequiredContext} from '../../shared/useRequiredContext';
 
 type FormLayoutProps = PropsWithChildren<{
   /** Null in an edit, whose pages have no order. */
@@ -35,9 +36,12 @@ type FormLayoutProps = PropsWithChildren<{
   onBack: () => void;
 }>;
 
-export const ScrollToFieldContext = createContext<
-  ((field: View | null) => void) | null
->(null);
+type ScrollToField = (field: View | null) => void;
+
+const ScrollToFieldContext = createContext<ScrollToField | null>(null);
+
+export const useScrollToField = (): ScrollToField =>
+  useRequiredContext(ScrollToFieldContext, 'ScrollToFieldContext');
 
 /** The frame of one page of the form. */
 export const FormLayout = ({

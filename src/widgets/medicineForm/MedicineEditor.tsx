@@ -45,7 +45,8 @@ export const MedicineEditor = ({
   };
   const {form, values} = useMedicineForm(origin, defaultValues);
   const pages = useFormPages(form, origin, values);
-  const {allowLeaving} = useLeaveConfirmation(!isEqual(values, defaultValues));
+  const hasChanges = !isEqual(values, defaultValues);
+  const {allowLeaving} = useLeaveConfirmation(hasChanges);
   useHardwareBack(pages.goBack);
 
   const {page, openPage} = pages;
@@ -62,6 +63,9 @@ export const MedicineEditor = ({
   const getTitle = () => {
     if (page === 'medicine' && recordId && origin.kind === 'add') {
       return t('titles.fromPrescription');
+    }
+    if (page === 'review' && origin.kind === 'edit' && !hasChanges) {
+      return t('titles.edit');
     }
     return page === 'dose' && values.frequency === 'asNeeded'
       ? t('titles.asNeededDose')

@@ -1,11 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import {useRef, type ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
+import {findReviewError} from '../../features/medicineForm/findReviewError';
 import type {MedicineFormValues} from '../../features/medicineForm/formValues';
-import {
-  createReview,
-  findReviewError,
-} from '../../features/medicineForm/review';
+import {createReview} from '../../features/medicineForm/review';
 import {saveMedicine} from '../../features/medicineForm/saveMedicine';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';

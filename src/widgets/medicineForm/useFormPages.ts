@@ -4,7 +4,7 @@ import {useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {convertToDosage} from '../../features/medicineForm/convertToDosage';
-import {isSameDosage} from '../../features/medicineForm/dosage';
+import {isSameDosage} from '../../features/medicineChanges/dosage';
 import type {FormOrigin} from '../../features/medicineForm/formOrigin';
 import {
   getNextPage,

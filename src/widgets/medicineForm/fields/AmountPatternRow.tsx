@@ -21,6 +21,11 @@ import {
 } from '../../../shared/ui';
 import type {FormPageProps} from '../formPageProps';
 
+type AmountPatternRowProps = FormPageProps & {
+  /** Called after a choice has replaced the amount fields, which are above this row. */
+  onChanged: () => void;
+};
+
 type AmountChoice = AmountPattern | 'byTime';
 
 const listAmountChoices = (values: DosageValues): AmountChoice[] =>
@@ -34,7 +39,8 @@ const listAmountChoices = (values: DosageValues): AmountChoice[] =>
 export const AmountPatternRow = ({
   values,
   setValues,
-}: FormPageProps): ReactNode => {
+  onChanged,
+}: AmountPatternRowProps): ReactNode => {
   const {t} = useTranslation('medicineForm');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pattern = getAmountPattern(values);
@@ -48,6 +54,7 @@ export const AmountPatternRow = ({
         amountPattern: choice === 'byTime' ? 'constant' : choice,
         isAmountByTime: choice === 'byTime',
       });
+      onChanged();
     }
   };
 
@@ -63,7 +70,10 @@ export const AmountPatternRow = ({
           <SwitchRow
             title={t('amount.alsoByTime')}
             isOn={values.isAmountByTime}
-            onChange={isAmountByTime => setValues({isAmountByTime})}
+            onChange={isAmountByTime => {
+              setValues({isAmountByTime});
+              onChanged();
+            }}
           />
         )}
       </ListCard>

@@ -7,8 +7,7 @@ import {
 import {View} from 'react-native';
 import type {MedicineFormValues} from '../../../features/medicineForm/formValues';
 import {layoutStyles} from '../../../shared/ui';
-import {useRequiredContext} from '../../../shared/useRequiredContext';
-import {ScrollToFieldContext} from '../FormLayout';
+import {useScrollToField} from '../FormLayout';
 
 type FieldName = FieldPath<MedicineFormValues>;
 
@@ -32,10 +31,7 @@ export const FormField = <Name extends FieldName>({
 }: FormFieldProps<Name>): ReactNode => {
   const {field, fieldState} = useController<MedicineFormValues, Name>({name});
   const viewRef = useRef<View>(null);
-  const scrollToField = useRequiredContext(
-    ScrollToFieldContext,
-    'ScrollToFieldContext',
-  );
+  const scrollToField = useScrollToField();
 
   useImperativeHandle(field.ref, () => ({
     focus: () => scrollToField(viewRef.current),

@@ -9,6 +9,7 @@ import {
   createEmptyTaperStep,
   type MedicineFormValues,
 } from '../../../features/medicineForm/formValues';
+import {useDateTimeFormatter} from '../../../shared/store/hooks';
 import {
   Button,
   Card,
@@ -19,19 +20,29 @@ import {
   Text,
 } from '../../../shared/ui';
 import type {FormPageProps} from '../formPageProps';
+import {WarningNote} from '../WarningNote';
 import {AmountFields} from './AmountFields';
 import {CountField} from './CountField';
 
 /** Keeps 24 dose times within the server's limit of 500 schedules. */
 const MAX_STEP_COUNT = 20;
 
-export const TaperSteps = ({values, setValues}: FormPageProps): ReactNode => {
+export const TaperSteps = ({
+  origin,
+  values,
+  today,
+  setValues,
+}: FormPageProps): ReactNode => {
   const {t} = useTranslation('medicineForm');
   const {fields, append, remove} = useFieldArray<
     MedicineFormValues,
     'taperSteps'
   >({name: 'taperSteps'});
+  const {formatDate} = useDateTimeFormatter();
   const unit = formatUnitLabel(values.doseUnit);
+  const startDate = values.startDate ?? today;
+  const hasBegun =
+    origin.initialValues.amountPattern === 'taper' && startDate < today;
 
   const renderStep = (key: string, index: number) => {
     const stepNumber = index + 1;
@@ -75,6 +86,11 @@ export const TaperSteps = ({values, setValues}: FormPageProps): ReactNode => {
 
   return (
     <>
+      {hasBegun && (
+        <WarningNote
+          message={t('taper.startHint', {date: formatDate(startDate, 'long')})}
+        />
+      )}
       {fields.map((field, index) => renderStep(field.id, index))}
       {fields.length < MAX_STEP_COUNT && (
         <Button

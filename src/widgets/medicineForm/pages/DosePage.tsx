@@ -1,6 +1,7 @@
 import {union} from 'es-toolkit';
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
   getAmountPattern,
   hasAmountPerTime,
@@ -11,22 +12,23 @@ import {
   formatUnitLabel,
 } from '../../../features/medicineForm/doseUnits';
 import {formatWeekday} from '../../../features/medicines/describeSchedule';
-import type {MealRelation} from '../../../shared/api/types';
 import {useDateTimeFormatter} from '../../../shared/store/hooks';
-import {Card, Chip, Field} from '../../../shared/ui';
+import {Card, Chip, Field, layoutStyles} from '../../../shared/ui';
 import {AmountFields} from '../fields/AmountFields';
 import {AmountPatternRow} from '../fields/AmountPatternRow';
 import {ChipGrid} from '../fields/ChipGrid';
 import {DoseTimesCard} from '../fields/DoseTimesCard';
 import {FieldsCard} from '../fields/FieldsCard';
+import {MealRelationCard} from '../fields/MealRelationCard';
 import {TaperSteps} from '../fields/TaperSteps';
+import {useScrollToField} from '../FormLayout';
 import type {FormPageProps} from '../formPageProps';
-
-const MEAL_RELATIONS: MealRelation[] = ['before', 'with', 'after', 'any'];
 
 export const DosePage = (props: FormPageProps): ReactNode => {
   const {t} = useTranslation('medicineForm');
   const formatter = useDateTimeFormatter();
+  const scrollToField = useScrollToField();
+  const amountsRef = useRef<View>(null);
   const {values, setValues} = props;
   const amountPattern = getAmountPattern(values);
   const doseUnits = union(DOSE_UNITS_BY_FORM[values.form], [values.doseUnit]);
@@ -49,53 +51,45 @@ export const DosePage = (props: FormPageProps): ReactNode => {
           </Field>
         </Card>
       )}
-      {amountPattern === 'constant' && (
-        <FieldsCard>
-          <AmountFields
-            name="amounts"
-            values={values}
-            label={
-              hasAmountPerTime(values) ? unit : t('amount.eachTime', {unit})
-            }
-          />
-        </FieldsCard>
-      )}
-      {amountPattern === 'byWeekday' && (
-        <FieldsCard>
-          {listDoseWeekdays(values).map(weekday => (
+      <View ref={amountsRef} collapsable={false} style={layoutStyles.stack}>
+        {amountPattern === 'constant' && (
+          <FieldsCard>
             <AmountFields
-              key={weekday}
-              name={`weekdayAmounts.${weekday - 1}`}
+              name="amounts"
               values={values}
-              label={t('amount.onWeekday', {
-                unit,
-                weekday: formatWeekday(weekday, formatter),
-              })}
+              label={
+                hasAmountPerTime(values) ? unit : t('amount.eachTime', {unit})
+              }
             />
-          ))}
-        </FieldsCard>
-      )}
-      {amountPattern === 'taper' && <TaperSteps {...props} />}
+          </FieldsCard>
+        )}
+        {amountPattern === 'byWeekday' && (
+          <FieldsCard>
+            {listDoseWeekdays(values).map(weekday => (
+              <AmountFields
+                key={weekday}
+                name={`weekdayAmounts.${weekday - 1}`}
+                values={values}
+                label={t('amount.onWeekday', {
+                  unit,
+                  weekday: formatWeekday(weekday, formatter),
+                })}
+              />
+            ))}
+          </FieldsCard>
+        )}
+        {amountPattern === 'taper' && <TaperSteps {...props} />}
+      </View>
       {values.frequency !== 'asNeeded' && (
         <>
-          <AmountPatternRow {...props} />
+          <AmountPatternRow
+            {...props}
+            onChanged={() => scrollToField(amountsRef.current)}
+          />
           <DoseTimesCard {...props} />
         </>
       )}
-      <Card>
-        <Field label={t('meals.label')}>
-          <ChipGrid>
-            {MEAL_RELATIONS.map(mealRelation => (
-              <Chip
-                key={mealRelation}
-                label={t(`meals.${mealRelation}`)}
-                isSelected={mealRelation === values.mealRelation}
-                onPress={() => setValues({mealRelation})}
-              />
-            ))}
-          </ChipGrid>
-        </Field>
-      </Card>
+      <MealRelationCard {...props} />
     </>
   );
 };

@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import type {FormPage} from '../../../features/medicineForm/formPages';
 import {DailyPresets} from '../fields/DailyPresets';
 import {EndFields} from '../fields/EndFields';
+import {MealRelationCard} from '../fields/MealRelationCard';
 import {StartDateField} from '../fields/StartDateField';
 import type {FormPageProps} from '../formPageProps';
 import {ReviewPage} from '../review/ReviewPage';
@@ -39,6 +40,7 @@ export const pageComponents: Record<FormPage, ComponentType<FormPageProps>> = {
   start: StartDateField,
   end: EndFields,
   stock: StockPage,
+  food: MealRelationCard,
   directions: DirectionsPage,
   color: ColorPage,
   prescription: PrescriptionPage,

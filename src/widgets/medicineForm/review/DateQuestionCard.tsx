@@ -17,12 +17,12 @@ import {
 import {ExpandingRadioRow} from '../fields/ExpandingRadioRow';
 import {FormField} from '../fields/FormField';
 import type {ReviewCardProps} from '../formPageProps';
-import {WarningNote} from './WarningNote';
+import {WarningNote} from '../WarningNote';
 
 /** Asks when an edit begins, with the consequences of each choice. */
 export const DateQuestionCard = ({
   today,
-  review: {draft, dateOptions},
+  review: {draft, dateOptions, hasLabelChange},
 }: ReviewCardProps): ReactNode => {
   const {t} = useTranslation('medicineForm');
   const formatter = useDateTimeFormatter();
@@ -84,6 +84,9 @@ export const DateQuestionCard = ({
             </Text>
           )}
           <FieldError message={error} />
+          {hasLabelChange && (
+            <Text color="textSecondary">{t('dateQuestion.labelNote')}</Text>
+          )}
           <DividedList>
             {dateOptions.map(option =>
               renderOption(option, () => onChange(option.choice)),

@@ -8,13 +8,13 @@ import {spacing} from '../../../shared/theme';
 import {DetailRow, DividedList, SwitchRow} from '../../../shared/ui';
 import {useMemberTime} from '../../doses/useMemberTime';
 import type {ReviewCardProps} from '../formPageProps';
-import {WarningNote} from './WarningNote';
+import {WarningNote} from '../WarningNote';
 
 export const FirstReminderRows = ({
   data,
   values,
   today,
-  review: {firstDose, earlierDose, countsTodayWithoutDose},
+  review: {draft, firstDose, earlierDose, hasUnusedFirstDay},
   setValues,
   openPage,
 }: ReviewCardProps): ReactNode => {
@@ -35,9 +35,16 @@ export const FirstReminderRows = ({
           value={upperFirst(firstReminder)}
           onChange={() => openPage('start')}
         />
-        {countsTodayWithoutDose && (
+        {hasUnusedFirstDay && (
           <View style={styles.note}>
-            <WarningNote message={t('review.firstDayHint')} />
+            <WarningNote
+              message={t('review.firstDayHint', {
+                date: formatter.formatRelativeDate(
+                  draft.dosage.startDate,
+                  today,
+                ),
+              })}
+            />
           </View>
         )}
       </View>

@@ -1,6 +1,5 @@
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {describeEnteredName} from '../../../features/medicineForm/describeValues';
 import {useDateTimeFormatter} from '../../../shared/store/hooks';
 import {splitLocalDateTime} from '../../../shared/time';
 import {
@@ -10,9 +9,9 @@ import {
   RadioRow,
   Text,
 } from '../../../shared/ui';
-import {ScheduleReadBack} from '../../medicines/ScheduleReadBack';
 import {FormField} from '../fields/FormField';
 import type {ReviewCardProps} from '../formPageProps';
+import {VersionReadBack} from './VersionReadBack';
 
 /** Asks about the versions that are not yet in force. Renders nothing without one. */
 export const PlannedChangeCard = ({
@@ -33,20 +32,13 @@ export const PlannedChangeCard = ({
         <Fragment key={version.id}>
           <Text color="textSecondary">
             {t('plannedChange.from', {
-              name: describeEnteredName({
-                name: values.name,
-                strength: version.strength ?? '',
-              }),
               date: formatDate(
                 splitLocalDateTime(version.effectiveFrom).localDate,
                 'withWeekday',
               ),
             })}
           </Text>
-          <ScheduleReadBack
-            regimen={version}
-            mealRelation={values.mealRelation}
-          />
+          <VersionReadBack version={version} values={values} />
         </Fragment>
       ))}
       <FormField name="keepsPlannedChange">

@@ -3,17 +3,19 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Review} from '../../../features/medicineForm/review';
+import {formatDoseTime} from '../../../features/medicineForm/describeWarning';
 import {isAsNeeded} from '../../../features/medicines/regimen';
+import {useDateTimeFormatter} from '../../../shared/store/hooks';
 import {Banner} from '../../../shared/ui';
-
-type ReviewBannerProps = {review: Review};
+import type {ReviewCardProps} from '../formPageProps';
 
 /** States an effect of saving that the summary does not show. */
 export const ReviewBanner = ({
-  review: {draft, firstDose},
-}: ReviewBannerProps): ReactNode => {
+  today,
+  review: {draft, firstDose, lastDose},
+}: ReviewCardProps): ReactNode => {
   const {t} = useTranslation('medicineForm');
+  const formatter = useDateTimeFormatter();
   if (draft.inactiveMode) {
     return (
       <Banner
@@ -23,9 +25,6 @@ export const ReviewBanner = ({
         message={t('review.inactiveMessage')}
       />
     );
-  }
-  if (draft.origin.kind === 'edit') {
-    return null;
   }
   if (!firstDose && !isAsNeeded(draft.dosage)) {
     return (
@@ -43,7 +42,13 @@ export const ReviewBanner = ({
         tone="accent"
         icon={RotateCcw}
         title={t('review.restartTitle')}
-        message={t('review.restartMessage')}
+        message={
+          lastDose
+            ? t('dateQuestion.lastDose', {
+                time: formatDoseTime(lastDose, today, formatter),
+              })
+            : undefined
+        }
       />
     )
   );

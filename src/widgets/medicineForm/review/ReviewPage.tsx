@@ -6,6 +6,7 @@ import {useAppSelector} from '../../../shared/store/hooks';
 import {Card, ListCard} from '../../../shared/ui';
 import {StockCountField} from '../fields/StockCountField';
 import type {FormPageProps} from '../formPageProps';
+import {ConcurrentChangeCard} from './ConcurrentChangeCard';
 import {DateQuestionCard} from './DateQuestionCard';
 import {FirstReminderRows} from './FirstReminderRows';
 import {PlannedChangeCard} from './PlannedChangeCard';
@@ -34,7 +35,8 @@ export const ReviewPage = (pageProps: FormPageProps): ReactNode => {
   if (origin.kind !== 'edit') {
     return (
       <>
-        <ReviewBanner review={review} />
+        <ConcurrentChangeCard {...props} />
+        <ReviewBanner {...props} />
         <SummaryCard {...props}>
           {values.frequency !== 'asNeeded' && <FirstReminderRows {...props} />}
           <EndAndStockRows {...props} />
@@ -50,7 +52,8 @@ export const ReviewPage = (pageProps: FormPageProps): ReactNode => {
   }
   return (
     <>
-      <ReviewBanner review={review} />
+      <ConcurrentChangeCard {...props} />
+      <ReviewBanner {...props} />
       <SummaryCard {...props} />
       <PlannedChangeCard {...props} />
       <DateQuestionCard {...props} />

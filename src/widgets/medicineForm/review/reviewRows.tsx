@@ -33,6 +33,11 @@ export const DosageRows = ({
         value={describeAmountAndTimes(review.draft.dosage, formatter)}
         onChange={() => openPage('dose')}
       />
+      <DetailRow
+        label={t('meals.label')}
+        value={t(`meals.${values.mealRelation}`)}
+        onChange={() => openPage('food')}
+      />
     </DividedList>
   );
 };

@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {colors, radii, spacing} from '../../../shared/theme';
-import {Icon, layoutStyles, Row, Text} from '../../../shared/ui';
+import {colors, radii, spacing} from '../../shared/theme';
+import {Icon, layoutStyles, Row, Text} from '../../shared/ui';
 
 type WarningNoteProps = {message: string};
 
