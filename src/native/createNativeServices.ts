@@ -8,6 +8,7 @@ import {nativeDeviceLocale} from './nativeDeviceLocale';
 import {nativeFontReader} from './nativeFontReader';
 import {nativeKeyValueStorage} from './nativeKeyValueStorage';
 import {notifeeReminderScheduler} from './notifications/notifeeReminderScheduler';
+import {sendRequest} from './sendRequest';
 
 export const createNativeServices = (): Services => {
   const crashReporter = createSentryCrashReporter(SENTRY_DSN);
@@ -15,7 +16,7 @@ export const createNativeServices = (): Services => {
     ...createNativeFileServices(),
     apiTransport: {
       baseUrl: API_URL,
-      sendRequest: request => fetch(request),
+      sendRequest,
       openWebSocket: url => new WebSocket(url),
     },
     clock: {getTime: () => Date.now()},
