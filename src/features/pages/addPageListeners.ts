@@ -11,6 +11,7 @@ import type {
   StartListening,
 } from '../../shared/store/types';
 import {MINUTE_MS} from '../../shared/time';
+import {selectUser} from '../account/accountSlice';
 import {
   deletePageFile,
   loadPageFiles,
@@ -62,10 +63,14 @@ export const addPageListeners = (startListening: StartListening): void => {
     },
   });
 
-  // Recovers from a listing that failed at launch.
+  // Retries a failed listing. The clock also ticks before the rows are loaded, when every listed
+  // file would be deleted as unreferenced, so a tick counts only once there is a user.
   startListening({
-    predicate: (action, state) =>
-      appForegrounded.match(action) && !state.pageFiles.isLoaded,
+    predicate: (action, state, previousState) =>
+      !state.pageFiles.isLoaded &&
+      (appForegrounded.match(action) ||
+        (selectUser(state) !== null &&
+          selectNow(state) !== selectNow(previousState))),
     effect: (_action, {dispatch}) => dispatch(loadPageFiles()),
   });
 

@@ -1,9 +1,13 @@
+import {delay} from 'es-toolkit';
 import {createTestStore} from '../../../test/createTestStore';
 import {JPEG_BYTES} from '../../../test/factories/fileContents';
 import {createRecordMutations} from '../../../test/factories/records';
 import {confirmQueuedMutations} from '../../../test/pageSetup';
+import {NetworkError} from '../../shared/api/errors';
+import {TRANSFER_IDLE_TIMEOUT_MS} from '../../shared/services/fileServices';
+import {refreshDeviceState} from '../../shared/store/deviceSlice';
 import {MINUTE_MS} from '../../shared/time';
-import {recordPrioritized} from './pageTransfersSlice';
+import {pagesPrioritized} from './pageTransfersSlice';
 
 jest.useFakeTimers();
 
@@ -47,7 +51,7 @@ test('downloads the opened record first, then the newest', async () => {
     'old',
     'new',
   ]);
-  store.dispatch(recordPrioritized('opened'));
+  store.dispatch(pagesPrioritized(['opened']));
 
   await connectPhone();
 
@@ -56,6 +60,43 @@ test('downloads the opened record first, then the newest', async () => {
     'file:///pages/new.jpg',
     'file:///pages/old.jpg',
   ]);
+});
+
+test('downloads the opened record before the remaining retries of another page', async () => {
+  const {store, services, files} = await createPhone(['opened', 'missing']);
+  services.pageTransfer.bytesByUrl.delete('https://api.invalid/pages/missing');
+  services.networkMonitor.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  store.dispatch(pagesPrioritized(['opened']));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect([...files.keys()]).toEqual(['file:///pages/opened.jpg']);
+});
+
+test('downloads a page that is queued behind two that always time out', async () => {
+  const {store, services, files, connectPhone} = await createPhone([
+    'old',
+    'timeout1',
+    'timeout2',
+  ]);
+  const {pageTransfer} = services;
+  const downloadFile = pageTransfer.downloadFile.bind(pageTransfer);
+  pageTransfer.downloadFile = async request => {
+    if (request.url.includes('timeout')) {
+      await delay(TRANSFER_IDLE_TIMEOUT_MS);
+      throw new NetworkError();
+    }
+    return downloadFile(request);
+  };
+
+  for (let minute = 0; minute < 30; minute++) {
+    await connectPhone();
+    services.clock.time += MINUTE_MS;
+    store.dispatch(refreshDeviceState());
+  }
+
+  expect([...files.keys()]).toEqual(['file:///pages/old.jpg']);
 });
 
 test('discards a truncated download', async () => {

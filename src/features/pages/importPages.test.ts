@@ -25,6 +25,14 @@ test.each([
   expect(pages).toMatchObject([{mimeType}]);
 });
 
+test('imports a PDF with a byte order mark and blank lines before its signature', async () => {
+  const {pages} = await importFiles(await createTestStore(), {
+    'portal.pdf': createBytes(`\xEF\xBB\xBF${'\r\n'.repeat(10)}%PDF-1.4`),
+  });
+
+  expect(pages).toMatchObject([{mimeType: 'application/pdf'}]);
+});
+
 test('accepts a file of exactly 20 MB', async () => {
   const {pages} = await importFiles(await createTestStore(), {
     'scan.pdf': createPdfOfSize(20_971_520),

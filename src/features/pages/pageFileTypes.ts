@@ -9,12 +9,13 @@ export const FILE_EXTENSIONS: Record<PageMimeType, string> = {
   'application/pdf': '.pdf',
 };
 
-export const FILE_HEADER_BYTES = 12;
+export const FILE_HEADER_BYTES = 1024;
 
 const FILE_SIGNATURES: {mimeType: DetectedMimeType; pattern: RegExp}[] = [
   {mimeType: 'image/jpeg', pattern: /^\xFF\xD8\xFF/},
   {mimeType: 'image/png', pattern: /^\x89PNG/},
-  {mimeType: 'application/pdf', pattern: /^%PDF/},
+  // Some web portals emit a byte order mark or blank lines first, which PDF readers accept.
+  {mimeType: 'application/pdf', pattern: /^(\xEF\xBB\xBF|\s)*%PDF/},
   {mimeType: 'image/heic', pattern: /^.{4}ftyp(heic|heix|mif1)/s},
 ];
 

@@ -4,10 +4,13 @@ import {JPEG_BYTES} from '../../../test/factories/fileContents';
 import type {FakeServices} from '../../../test/fakes/createFakeServices';
 import {importFiles, saveScan} from '../../../test/pageSetup';
 import {commitAction} from '../../shared/store/commitAction';
+import {refreshDeviceState} from '../../shared/store/deviceSlice';
 import {appForegrounded} from '../../shared/store/lifecycleActions';
+import {MINUTE_MS} from '../../shared/time';
 import {memberRemoved, memberReplaced} from '../entities/entitiesSlice';
 import {addScannedPrescription, deleteRecord} from '../records/saveRecord';
 import {releaseDraftPages} from './importPages';
+import {selectPageUri} from './pageFilesSlice';
 import {selectPendingUploadCount} from './transferQueue';
 
 jest.useFakeTimers();
@@ -83,17 +86,39 @@ test('keeps every file when the stored rows cannot be read', async () => {
   expect(await countFilesAfterCleanup(services)).toBe(1);
 });
 
-test('lists the files on foreground when the listing at launch failed', async () => {
-  const {services} = await createPhoneWithScan();
-  jest
-    .spyOn(services.pageFileStorage, 'listFiles')
-    .mockRejectedValueOnce(new Error('EPERM'));
-  const store = await startStore(services);
+describe('after the listing at launch failed', () => {
+  const restartWithoutListing = async () => {
+    const {services, page} = await createPhoneWithScan();
+    jest
+      .spyOn(services.pageFileStorage, 'listFiles')
+      .mockRejectedValueOnce(new Error('EPERM'));
+    return {services, page, store: await startStore(services)};
+  };
 
-  store.dispatch(appForegrounded());
-  await jest.advanceTimersByTimeAsync(0);
+  test('lists the files on foreground', async () => {
+    const {store, page} = await restartWithoutListing();
 
-  expect(selectPendingUploadCount(store.getState())).toBe(1);
+    store.dispatch(appForegrounded());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(selectPageUri(store.getState(), page.id)).toBeDefined();
+  });
+
+  test('lists the files a minute later', async () => {
+    const {store, services, page} = await restartWithoutListing();
+
+    services.clock.time += MINUTE_MS;
+    store.dispatch(refreshDeviceState());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(selectPageUri(store.getState(), page.id)).toBeDefined();
+  });
+
+  test('counts a page without a storageKey as not uploaded', async () => {
+    const {store} = await restartWithoutListing();
+
+    expect(selectPendingUploadCount(store.getState())).toBe(1);
+  });
 });
 
 test('keeps a file for the copy that replaces its member', async () => {

@@ -13,8 +13,10 @@ type PageTransfersState = {
   /** Covers the time between an upload and the pull that brings the row's `storageKey`. */
   isUploadedByPageId: Record<string, boolean>;
   failureByPageId: Record<string, TransferFailure>;
-  /** The record that was opened last, whose pages are transferred first. */
-  priorityRecordId: string | null;
+  /** Outlives a cleared failure, so that a page that keeps failing cannot starve the others. */
+  failureCountByPageId: Record<string, number>;
+  /** Transferred first: the pages of the record that was opened last, each until it fails. */
+  priorityPageIds: string[];
 };
 
 declare module '../../shared/store/types' {
@@ -27,7 +29,8 @@ const initialState: PageTransfersState = {
   activeTransfer: null,
   isUploadedByPageId: {},
   failureByPageId: {},
-  priorityRecordId: null,
+  failureCountByPageId: {},
+  priorityPageIds: [],
 };
 
 export const pageTransfersSlice = createSlice({
@@ -50,10 +53,15 @@ export const pageTransfersSlice = createSlice({
       state,
       {payload}: PayloadAction<{pageId: string; failure: TransferFailure}>,
     ) => {
-      state.failureByPageId[payload.pageId] = payload.failure;
+      const {pageId, failure} = payload;
+      state.failureByPageId[pageId] = failure;
+      state.failureCountByPageId[pageId] =
+        (state.failureCountByPageId[pageId] ?? 0) + 1;
+      state.priorityPageIds = state.priorityPageIds.filter(id => id !== pageId);
     },
     transferRetried: (state, {payload}: PayloadAction<string>) => {
       delete state.failureByPageId[payload];
+      state.priorityPageIds.push(payload);
     },
     transientFailuresCleared: state => {
       for (const [pageId, failure] of Object.entries(state.failureByPageId)) {
@@ -62,8 +70,8 @@ export const pageTransfersSlice = createSlice({
         }
       }
     },
-    recordPrioritized: (state, {payload}: PayloadAction<string>) => {
-      state.priorityRecordId = payload;
+    pagesPrioritized: (state, {payload}: PayloadAction<string[]>) => {
+      state.priorityPageIds = payload;
     },
   },
 });
@@ -75,5 +83,5 @@ export const {
   transferFailed,
   transferRetried,
   transientFailuresCleared,
-  recordPrioritized,
+  pagesPrioritized,
 } = pageTransfersSlice.actions;

@@ -11,7 +11,7 @@ import {
   type TransferFailure,
 } from './pageTransfersSlice';
 import type {MemberPage} from './selectAllPages';
-import {selectTransferQueue} from './transferQueue';
+import {selectNextTransfer} from './transferQueue';
 
 /** TanStack Query waits 1, 2, 4 and 8 seconds before them. */
 const MAX_RETRY_COUNT = 4;
@@ -27,24 +27,22 @@ const classifyError = (error: unknown): TransferFailure =>
   'transient';
 
 /**
- * Uploads a page whose file is on this phone, and downloads any other. A page that leaves the queue
- * meanwhile (offline, session expired, deleted) is not attempted again and has not failed.
+ * Uploads a page whose file is on this phone, and downloads any other. A page that is no longer next
+ * (offline, session expired, deleted, another record opened) is not retried and has not failed.
  */
 export const transferPage =
   (page: MemberPage): AppThunk =>
   async (dispatch, getState, {queryClient, services}) => {
     // Unlinking changes a page's memberId and storageKey, which queues it anew.
-    const isQueued = () =>
-      selectTransferQueue(getState()).some(queuedPage =>
-        shallowEqual(queuedPage, page),
-      );
+    const isNextTransfer = () =>
+      shallowEqual(selectNextTransfer(getState()), page);
 
     const reportProgress = (fraction: number) => {
       dispatch(transferProgressed({pageId: page.id, fraction}));
     };
 
     const attemptTransfer = async () => {
-      if (!isQueued()) {
+      if (!isNextTransfer()) {
         return;
       }
       reportProgress(0);
@@ -61,7 +59,7 @@ export const transferPage =
       retry: (retryCount, error) =>
         retryCount < MAX_RETRY_COUNT &&
         classifyError(error) === 'transient' &&
-        isQueued(),
+        isNextTransfer(),
       gcTime: 0,
     });
 
@@ -71,7 +69,7 @@ export const transferPage =
       if (!(error instanceof ApiError || error instanceof NetworkError)) {
         services.crashReporter.reportError(error);
       }
-      if (isQueued()) {
+      if (isNextTransfer()) {
         dispatch(
           transferFailed({pageId: page.id, failure: classifyError(error)}),
         );

@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {minBy} from 'es-toolkit';
 import {selectIsOnline} from '../../shared/store/deviceSlice';
 import type {RootState} from '../../shared/store/types';
 import {selectIsSessionExpired} from '../account/accountSlice';
@@ -6,22 +7,31 @@ import {selectMutationQueue} from '../entities/selectors';
 import {selectPageUris} from './pageFilesSlice';
 import {selectAllPages, type MemberPage} from './selectAllPages';
 
+// Until the files are listed, any page without a storageKey may be the only copy.
 const selectPagesToUpload = createSelector(
   [
     selectAllPages,
-    selectPageUris,
+    (state: RootState) => state.pageFiles,
     (state: RootState) => state.pageTransfers.isUploadedByPageId,
   ],
-  (pages, uriByPageId, isUploadedByPageId) =>
+  (pages, {isLoaded, uriByPageId}, isUploadedByPageId) =>
     pages.filter(
       ({id, storageKey}) =>
-        storageKey === null && id in uriByPageId && !isUploadedByPageId[id],
+        storageKey === null &&
+        !isUploadedByPageId[id] &&
+        (id in uriByPageId || !isLoaded),
     ),
 );
 
 /** Counts the pages whose only copy is on this phone, failed ones included. */
 export const selectPendingUploadCount = (state: RootState): number =>
   selectPagesToUpload(state).length;
+
+export const selectHasPendingUpload = (
+  state: RootState,
+  memberId: string,
+): boolean =>
+  selectPagesToUpload(state).some(page => page.memberId === memberId);
 
 // Rows are in order of arrival, so reversing them downloads the newest pages first.
 const selectPagesToDownload = createSelector(
@@ -67,10 +77,13 @@ export const selectTransferQueue = (state: RootState): MemberPage[] =>
     ? selectTransferablePages(state)
     : NO_PAGES;
 
-export const selectNextTransfer = (
-  state: RootState,
-): MemberPage | undefined => {
-  const queue = selectTransferQueue(state);
-  const {priorityRecordId} = state.pageTransfers;
-  return queue.find(page => page.recordId === priorityRecordId) ?? queue[0];
-};
+export const selectNextTransfer = createSelector(
+  [
+    selectTransferQueue,
+    (state: RootState) => state.pageTransfers.priorityPageIds,
+    (state: RootState) => state.pageTransfers.failureCountByPageId,
+  ],
+  (queue, priorityPageIds, failureCountByPageId): MemberPage | undefined =>
+    queue.find(({id}) => priorityPageIds.includes(id)) ??
+    minBy(queue, ({id}) => failureCountByPageId[id] ?? 0),
+);

@@ -1,5 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {groupBy, orderBy, sortBy} from 'es-toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
 import type {
   MedicalRecord,
   RecordPage,
@@ -15,8 +15,16 @@ export const RECORD_TYPES: RecordType[] = [
   'other',
 ];
 
+// Several times faster than `orderBy` without a JIT.
+const compareNewestFirst = (a: MedicalRecord, b: MedicalRecord): number => {
+  if (a.recordDate === b.recordDate) {
+    return b.createdAt - a.createdAt;
+  }
+  return a.recordDate < b.recordDate ? 1 : -1;
+};
+
 const sortRecords = weakMapMemoize((table: MemberData['records']) =>
-  orderBy(Object.values(table), ['recordDate', 'createdAt'], ['desc', 'desc']),
+  Object.values(table).sort(compareNewestFirst),
 );
 
 /** Returns the member's records, newest first. */
@@ -28,8 +36,12 @@ const groupPagesByRecord = weakMapMemoize((table: MemberData['recordPages']) =>
 );
 
 // Two phones can add pages with the same order; the id sorts them alike on both.
+const sortPages = weakMapMemoize((pages: RecordPage[] = []) =>
+  sortBy(pages, ['order', 'id']),
+);
+
+/** The result keeps its identity until one of the member's pages changes. */
 export const listRecordPages = (
   data: MemberData,
   recordId: string,
-): RecordPage[] =>
-  sortBy(groupPagesByRecord(data.recordPages)[recordId] ?? [], ['order', 'id']);
+): RecordPage[] => sortPages(groupPagesByRecord(data.recordPages)[recordId]);

@@ -17,12 +17,10 @@ export const searchRecords = (
   records: MedicalRecord[],
   {query, type}: RecordFilter,
 ): MedicalRecord[] => {
-  const words = normalizeSearchText(query).split(' ');
-  return records.filter(record => {
-    const searchText = getSearchText(record);
-    return (
+  const words = normalizeSearchText(query).split(' ').filter(Boolean);
+  return records.filter(
+    record =>
       (type === null || record.type === type) &&
-      words.every(word => searchText.includes(word))
-    );
-  });
+      words.every(word => getSearchText(record).includes(word)),
+  );
 };

@@ -5,7 +5,6 @@ import type {ScreenProps} from '../../shared/navigation/routes';
 import {useAppSelector} from '../../shared/store/hooks';
 import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
 import {PageViewer} from '../../widgets/pages/PageViewer';
-import {usePrioritizedRecord} from '../../widgets/pages/usePrioritizedRecord';
 
 export const PageViewerScreen = ({
   navigation,
@@ -17,12 +16,11 @@ export const PageViewerScreen = ({
   // Another phone can remove pages while the viewer is open.
   const pageIndex = Math.min(requestedIndex, pages.length - 1);
   const page = pages[pageIndex];
-  usePrioritizedRecord(recordId);
   return page ? (
     <PageViewer
       page={page}
       pageIndex={pageIndex}
-      pageCount={pages.length}
+      pages={pages}
       onPageIndexChange={index => navigation.setParams({pageIndex: index})}
       onClose={navigation.goBack}
     />

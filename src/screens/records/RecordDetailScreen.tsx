@@ -21,7 +21,6 @@ import {
 } from '../../shared/ui';
 import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
 import {SharePagesButton} from '../../widgets/pages/SharePagesButton';
-import {usePrioritizedRecord} from '../../widgets/pages/usePrioritizedRecord';
 import {DeleteButton} from '../../widgets/records/DeleteButton';
 import {RecordDetails} from '../../widgets/records/RecordDetails';
 import {RecordMedicines} from '../../widgets/records/RecordMedicines';
@@ -40,7 +39,6 @@ export const RecordDetailScreen = ({
   const userId = useAppSelector(selectUserId);
   const data = useAppSelector(state => selectMemberData(state, memberId));
   const record = data?.records[recordId];
-  usePrioritizedRecord(recordId);
   if (!data || !record) {
     return <RemovedItemScreen />;
   }

@@ -108,7 +108,7 @@ test.each([
   {
     label: 'Notes',
     text: 'n'.repeat(1001),
-    message: 'Use up to 1000 characters. This has 1001.',
+    message: 'Use 1000 characters or fewer. This has 1001.',
   },
 ])('blocks saving with "$message"', async ({label, text, message}) => {
   const {store} = await fillNewRecord();

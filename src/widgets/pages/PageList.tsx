@@ -5,6 +5,7 @@ import type {RecordPage} from '../../shared/api/types';
 import {useAppSelector} from '../../shared/store/hooks';
 import {Button, ListCard} from '../../shared/ui';
 import {PageRow} from './PageRow';
+import {usePrioritizedPages} from './usePrioritizedPages';
 
 const COLLAPSED_PAGE_COUNT = 3;
 
@@ -17,6 +18,7 @@ export const PageList = ({pages, onOpenPage}: PageListProps): ReactNode => {
   const hasFailedUpload = useAppSelector(state =>
     selectHasFailedUpload(state, pages),
   );
+  usePrioritizedPages(pages);
   const visiblePages =
     isExpanded || hasFailedUpload
       ? pages

@@ -13,6 +13,7 @@ import {IconButton, Row} from '../../shared/ui';
 import {DarkScreen} from './DarkScreen';
 import {MissingPageMessage} from './MissingPageMessage';
 import {PageContent} from './PageContent';
+import {usePrioritizedPages} from './usePrioritizedPages';
 import {MAX_ZOOM, MIN_ZOOM, ZOOM_STEP} from './zoomLevels';
 
 const PAGE_OFFSETS: Record<SwipeDirection, number> = {
@@ -25,7 +26,7 @@ const PAGE_OFFSETS: Record<SwipeDirection, number> = {
 type PageViewerProps = {
   page: RecordPage;
   pageIndex: number;
-  pageCount: number;
+  pages: RecordPage[];
   onPageIndexChange: (pageIndex: number) => void;
   onClose: () => void;
 };
@@ -33,13 +34,15 @@ type PageViewerProps = {
 export const PageViewer = ({
   page,
   pageIndex,
-  pageCount,
+  pages,
   onPageIndexChange,
   onClose,
 }: PageViewerProps): ReactNode => {
   const {t} = useTranslation('pages');
   const uri = useAppSelector(state => selectPageUri(state, page.id));
   const [zoom, setZoom] = useState(MIN_ZOOM);
+  usePrioritizedPages(pages);
+  const pageCount = pages.length;
   const hasSeveralPages = pageCount > 1;
   const title = hasSeveralPages
     ? t('pageOfCount', {pageNumber: pageIndex + 1, pageCount})

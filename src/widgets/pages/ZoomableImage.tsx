@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {Image, StyleSheet, View, type LayoutRectangle} from 'react-native';
+import {scheduleOnRN} from 'react-native-worklets';
 import {
   fitContainer,
   ResumableZoom,
@@ -51,6 +52,14 @@ export const ZoomableImage = ({
     }
   }, [zoom]);
 
+  // ResumableZoom calls `onSwipe` on the UI thread, unlike `onGestureEnd`.
+  const handleSwipe = (direction: SwipeDirection) => {
+    'worklet';
+    if (onSwipe) {
+      scheduleOnRN(onSwipe, direction);
+    }
+  };
+
   return (
     <View
       accessible
@@ -64,7 +73,7 @@ export const ZoomableImage = ({
           ref={zoomRef}
           extendGestures
           maxScale={MAX_ZOOM}
-          onSwipe={onSwipe}
+          onSwipe={handleSwipe}
           onGestureEnd={() =>
             onZoomChange(zoomRef.current?.getState().scale ?? zoom)
           }
