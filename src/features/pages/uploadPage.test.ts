@@ -11,6 +11,7 @@ import {memberReplaced} from '../entities/entitiesSlice';
 import {deleteRecord} from '../records/saveRecord';
 import {selectPageStatus, selectTransferFailure} from './pageStatus';
 import {selectPendingUploadCount} from './transferQueue';
+import {waitForUploads} from './waitForUploads';
 
 jest.useFakeTimers();
 
@@ -173,4 +174,18 @@ test('stops retrying when the record is deleted', async () => {
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(uploadFile).toHaveBeenCalledTimes(1);
+});
+
+test('waitForUploads resolves at the first failure, with another upload still queued', async () => {
+  const phone = await createPhone();
+  await saveScan(phone);
+  await confirmQueuedMutations(phone.store);
+  phone.uploadFile.mockResolvedValue({status: 503});
+  await phone.connectFor(0);
+  const onResolved = jest.fn();
+
+  phone.store.dispatch(waitForUploads()).then(onResolved);
+  await jest.advanceTimersByTimeAsync(16_000);
+
+  expect(onResolved).toHaveBeenCalledTimes(1);
 });
