@@ -1,4 +1,4 @@
-import {groupBy, keyBy, pick, sortBy, union} from 'es-toolkit';
+import {groupBy, identity, keyBy, pick, sortBy, union} from 'es-toolkit';
 import type {
   EntitiesState,
   QueuedMutation,
@@ -8,7 +8,7 @@ import {
   type MemberData,
 } from '../../features/entities/memberData';
 
-// A table is stored in partitions named after a prefix of its row keys. This keeps each value far
+// A table is stored in partitions, and answers in one for each date. This keeps each value far
 // below Android's limit of about 2 MB, and a tap rewrites only the partitions that it changed.
 //
 //   members/<id>/header                 member and sync cursor, or null once removed
@@ -27,30 +27,34 @@ const TABLE_NAMES = [
   'labReadings',
 ] as const;
 
-// One hex digit gives 16 partitions.
-const ID_PREFIX_LENGTH = 1;
-// "2027-01-1" covers ten days.
-const DATE_PREFIX_LENGTH = 9;
-// Dropping the last two digits gives 100 mutations per partition.
-const SEQUENCE_DIGIT_COUNT = 10;
-const SEQUENCE_PREFIX_LENGTH = 8;
+const MUTATIONS_PER_PARTITION = 10;
+
+/** The first hex digit of a UUID gives 16 partitions. */
+const getIdPartition = (id: string): string => id.charAt(0);
+
+const getQueuePartition = (sequenceNumber: string): string =>
+  String(Math.floor(Number(sequenceNumber) / MUTATIONS_PER_PARTITION));
 
 const listChangedPartitions = (
   tablePath: string,
-  prefixLength: number,
+  getPartition: (rowKey: string) => string,
   previous: Record<string, unknown> = {},
   next: Record<string, unknown> = {},
 ): StorageEntry[] => {
   if (previous === next) {
     return [];
   }
-  const getPartition = (key: string) => key.slice(0, prefixLength);
   const nextKeys = Object.keys(next);
-  const changedKeys = [...Object.keys(previous), ...nextKeys].filter(
-    key => previous[key] !== next[key],
+  const changedPartitions = new Set(
+    [...Object.keys(previous), ...nextKeys]
+      .filter(key => previous[key] !== next[key])
+      .map(getPartition),
   );
-  const keysByPartition = groupBy(nextKeys, getPartition);
-  return [...new Set(changedKeys.map(getPartition))].map(partition => [
+  const keysByPartition = groupBy(
+    nextKeys.filter(key => changedPartitions.has(getPartition(key))),
+    getPartition,
+  );
+  return [...changedPartitions].map(partition => [
     `${tablePath}/${partition}`,
     JSON.stringify(pick(next, keysByPartition[partition] ?? [])),
   ]);
@@ -64,7 +68,7 @@ const listChangedMemberEntries = (
   const entries = TABLE_NAMES.flatMap(tableName =>
     listChangedPartitions(
       `members/${memberId}/${tableName}`,
-      tableName === 'doseEventsByDate' ? DATE_PREFIX_LENGTH : ID_PREFIX_LENGTH,
+      tableName === 'doseEventsByDate' ? identity : getIdPartition,
       previous?.[tableName],
       next?.[tableName],
     ),
@@ -86,11 +90,10 @@ const listChangedQueueEntries = (
   if (previous === next) {
     return [];
   }
-  const getKey = ({sequenceNumber}: QueuedMutation) =>
-    String(sequenceNumber).padStart(SEQUENCE_DIGIT_COUNT, '0');
+  const getKey = (entry: QueuedMutation) => entry.sequenceNumber;
   return listChangedPartitions(
     'mutationQueue',
-    SEQUENCE_PREFIX_LENGTH,
+    getQueuePartition,
     keyBy(previous, getKey),
     keyBy(next, getKey),
   );

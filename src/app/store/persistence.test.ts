@@ -35,10 +35,9 @@ test('writes an answer and its queued mutation in one transaction', async () => 
 
   expect(setMany).toHaveBeenCalledWith(
     expect.objectContaining({
-      [`users/${USER_ID}/members/${MEMBER_ID}/doseEventsByDate/2027-02-0`]:
+      [`users/${USER_ID}/members/${MEMBER_ID}/doseEventsByDate/2027-02-01`]:
         expect.stringContaining('"taken"'),
-      [`users/${USER_ID}/mutationQueue/00000000`]:
-        expect.stringContaining('"taken"'),
+      [`users/${USER_ID}/mutationQueue/0`]: expect.stringContaining('"taken"'),
     }),
   );
 });
@@ -54,7 +53,7 @@ test('rewrites only the dose partition that changed', async () => {
     Object.keys(entries),
   );
   expect(writtenKeys.filter(key => key.includes('doseEventsByDate'))).toEqual([
-    `users/${USER_ID}/members/${MEMBER_ID}/doseEventsByDate/2027-02-2`,
+    `users/${USER_ID}/members/${MEMBER_ID}/doseEventsByDate/2027-02-21`,
   ]);
 });
 

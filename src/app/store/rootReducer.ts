@@ -1,6 +1,7 @@
 import {
   combineReducers,
   createAction,
+  weakMapMemoize,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {accountSlice} from '../../features/account/accountSlice';
@@ -27,7 +28,8 @@ export const PERSISTED_SLICE_NAMES = [
 const combinedReducer = combineReducers({
   account: accountSlice.reducer,
   device: deviceSlice.reducer,
-  entities: entitiesReducer,
+  // A commit reduces each action twice: for the write, then for the store.
+  entities: weakMapMemoize(entitiesReducer),
   memberSettings: memberSettingsSlice.reducer,
   pageFiles: pageFilesSlice.reducer,
   pageTransfers: pageTransfersSlice.reducer,

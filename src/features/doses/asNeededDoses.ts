@@ -13,6 +13,11 @@ import {
   findVersionInForce,
   listScheduleVersions,
 } from '../medicines/scheduleVersions';
+import {
+  getAnswerTime,
+  isTakenAnswer,
+  listAnswerBatches,
+} from './effectiveAnswers';
 
 export type AsNeededMedicine = {medicine: Medicine; version: ScheduleVersion};
 
@@ -51,20 +56,15 @@ export const listAsNeededMedicines = (
     return version ? [{medicine, version}] : [];
   });
 
-/** Returns the latest Taken on the latest date that has one. */
 export const findLastTakenAnswer = (
   {doseEventsByDate}: MemberData,
   medicineId: string,
 ): DoseEvent | undefined => {
-  for (const localDate of Object.keys(doseEventsByDate).sort().reverse()) {
-    const answers = (doseEventsByDate[localDate] ?? []).filter(
-      event => event.medicineId === medicineId && event.status === 'taken',
-    );
-    if (answers.length > 0) {
-      return maxBy(answers, answer => answer.takenAt ?? answer.actedAt);
-    }
-  }
-  return undefined;
+  const latestBatch = listAnswerBatches(doseEventsByDate)
+    .filter(batch => batch[medicineId]?.some(isTakenAnswer))
+    .at(-1);
+  const answers = latestBatch?.[medicineId] ?? [];
+  return maxBy(answers.filter(isTakenAnswer), getAnswerTime);
 };
 
 /** Each call records another dose. */

@@ -1,7 +1,6 @@
 import {
   addDays,
   buildLocalDate,
-  listDates,
   splitLocalDate,
   splitLocalDateTime,
   type DateRange,
@@ -9,7 +8,11 @@ import {
 } from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
 import {listDoses} from './listDoses';
-import {listOccurrences, type VersionPeriod} from './listOccurrences';
+import {
+  filterPeriodsInRange,
+  listOccurrences,
+  type VersionPeriod,
+} from './listOccurrences';
 import {listVersionPeriods} from './listVersionPeriods';
 import {groupIntoSlots, type Slot} from './slots';
 
@@ -30,33 +33,24 @@ export const listHistorySlots = (
     listDoses(data, dateRange, now).filter(dose => dose.status !== 'pending'),
   ).reverse();
 
-/** No dose of the period falls outside the result. */
-const getPeriodBounds = ({
-  version,
-  effectiveUntil,
-}: VersionPeriod): DateRange => {
-  const lastDate = splitLocalDateTime(effectiveUntil).localDate;
-  return {
-    startDate: splitLocalDateTime(version.effectiveFrom).localDate,
-    endDate:
-      version.endDate && version.endDate < lastDate
-        ? version.endDate
-        : lastDate,
-  };
-};
-
-const hasScheduledDose = (
+const findFirstDoseDate = (
   data: MemberData,
-  period: VersionPeriod,
-  localDate: LocalDate,
-): boolean => {
-  const {startDate, endDate} = getPeriodBounds(period);
-  return (
-    startDate <= localDate &&
-    localDate <= endDate &&
-    listOccurrences(data, period.version.medicineId, [period], localDate)
-      .length > 0
-  );
+  periods: VersionPeriod[],
+  {startDate, endDate}: DateRange,
+): LocalDate | undefined => {
+  const hasDose = (date: LocalDate) =>
+    Boolean(data.doseEventsByDate[date]?.length) ||
+    filterPeriodsInRange(periods, {startDate: date, endDate: date}).some(
+      period =>
+        listOccurrences(data, period.version.medicineId, [period], date)
+          .length > 0,
+    );
+  for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
+    if (hasDose(date)) {
+      return date;
+    }
+  }
+  return undefined;
 };
 
 /** Returns the calendar months with a dose up to `today`, newest first. Each starts at its first dose. */
@@ -67,11 +61,10 @@ export const listHistoryMonths = (
   const periods = Object.keys(data.medicines).flatMap(medicineId =>
     listVersionPeriods(data, medicineId, today),
   );
-  const hasDose = (localDate: LocalDate) =>
-    Boolean(data.doseEventsByDate[localDate]?.length) ||
-    periods.some(period => hasScheduledDose(data, period, localDate));
   const [firstDate = today] = [
-    ...periods.map(period => getPeriodBounds(period).startDate),
+    ...periods.map(
+      ({version}) => splitLocalDateTime(version.effectiveFrom).localDate,
+    ),
     ...Object.keys(data.doseEventsByDate),
   ].sort();
 
@@ -83,7 +76,7 @@ export const listHistoryMonths = (
     endDate = addDays(startDate, -1);
   }
   return months.flatMap(month => {
-    const startDate = listDates(month).find(hasDose);
+    const startDate = findFirstDoseDate(data, periods, month);
     return startDate ? [{...month, startDate}] : [];
   });
 };

@@ -1,12 +1,11 @@
 import {memoize} from 'es-toolkit';
 import type {Medicine} from '../../shared/api/types';
+import {compareText} from '../../shared/text/compareText';
 import {
-  buildLocalDateTime,
   convertToInstant,
   listDates,
-  splitLocalDateTime,
   type DateRange,
-  type LocalDateTime,
+  type TimeOfDay,
 } from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
 import {
@@ -16,15 +15,12 @@ import {
   type Dose,
   type DoseOccurrence,
 } from './dose';
-import {listOccurrences} from './listOccurrences';
+import {
+  compareByTimeOfDay,
+  filterPeriodsInRange,
+  listOccurrences,
+} from './listOccurrences';
 import {listVersionPeriods} from './listVersionPeriods';
-
-const compareText = (first: string, second: string): number =>
-  Number(first > second) - Number(first < second);
-
-const compareByLocalTime = (first: Dose, second: Dose): number =>
-  compareText(first.localDate, second.localDate) ||
-  compareText(first.timeOfDay, second.timeOfDay);
 
 const compareByName = (first: Medicine, second: Medicine): number =>
   first.name.localeCompare(second.name) || compareText(first.id, second.id);
@@ -67,25 +63,33 @@ export const listDoses = (
   now: number,
   medicines: Medicine[] = Object.values(data.medicines),
 ): Dose[] => {
-  const localDates = listDates(dateRange);
-  const getInstant = memoize((localDateTime: LocalDateTime) => {
-    const {localDate, timeOfDay} = splitLocalDateTime(localDateTime);
-    return convertToInstant(localDate, timeOfDay, data.member.timeZone);
-  });
-  return [...medicines]
+  const periodsByMedicine = [...medicines]
     .sort(compareByName)
-    .flatMap(medicine => {
-      const periods = listVersionPeriods(data, medicine.id, dateRange.endDate);
-      return localDates
-        .flatMap(localDate =>
-          listOccurrences(data, medicine.id, periods, localDate),
-        )
-        .map(occurrence => {
-          const scheduledAt =
-            occurrence.answer?.scheduledAt ??
-            getInstant(buildLocalDateTime(occurrence));
-          return createDose(medicine, occurrence, scheduledAt, now);
-        });
-    })
-    .sort(compareByLocalTime);
+    .map(medicine => ({
+      medicine,
+      periods: filterPeriodsInRange(
+        listVersionPeriods(data, medicine.id, dateRange.endDate),
+        dateRange,
+      ),
+    }));
+  return listDates(dateRange).flatMap(localDate => {
+    const getInstant = memoize((timeOfDay: TimeOfDay) =>
+      convertToInstant(localDate, timeOfDay, data.member.timeZone),
+    );
+    const doses: Dose[] = [];
+    for (const {medicine, periods} of periodsByMedicine) {
+      const occurrences = listOccurrences(
+        data,
+        medicine.id,
+        periods,
+        localDate,
+      );
+      for (const occurrence of occurrences) {
+        const scheduledAt =
+          occurrence.answer?.scheduledAt ?? getInstant(occurrence.timeOfDay);
+        doses.push(createDose(medicine, occurrence, scheduledAt, now));
+      }
+    }
+    return doses.sort(compareByTimeOfDay);
+  });
 };

@@ -1,14 +1,17 @@
-import {sortBy, uniqBy} from 'es-toolkit';
 import type {DoseEvent, ScheduleVersion} from '../../shared/api/types';
+import {compareText} from '../../shared/text/compareText';
 import {
   buildLocalDateTime,
+  type DateRange,
   type LocalDate,
   type LocalDateTime,
 } from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
 import {listSchedulesOnDate} from '../medicines/recurrence';
 import type {DoseOccurrence} from './dose';
-import {listEffectiveAnswers} from './listEffectiveAnswers';
+import {groupEffectiveAnswers} from './effectiveAnswers';
+
+export type AnswerData = Pick<MemberData, 'doseEventsByDate'>;
 
 /** A version yields doses from its `effectiveFrom` up to, but excluding, `effectiveUntil`. */
 export type VersionPeriod = {
@@ -16,27 +19,50 @@ export type VersionPeriod = {
   effectiveUntil: LocalDateTime;
 };
 
-const listPeriodOccurrences = (
-  {version, effectiveUntil}: VersionPeriod,
+/** Drops the periods that cannot yield a dose in the range. A date sorts before its own times. */
+export const filterPeriodsInRange = (
+  periods: VersionPeriod[],
+  {startDate, endDate}: DateRange,
+): VersionPeriod[] => {
+  const endTime = buildLocalDateTime({localDate: endDate, timeOfDay: '23:59'});
+  return periods.filter(
+    ({version, effectiveUntil}) =>
+      version.effectiveFrom <= endTime &&
+      startDate < effectiveUntil &&
+      startDate <= (version.endDate ?? startDate),
+  );
+};
+
+export const compareByTimeOfDay = (
+  first: DoseOccurrence,
+  second: DoseOccurrence,
+): number => compareText(first.timeOfDay, second.timeOfDay);
+
+const listScheduledOccurrences = (
+  periods: VersionPeriod[],
   localDate: LocalDate,
-): DoseOccurrence[] =>
-  listSchedulesOnDate(version, localDate)
-    .filter(({timeOfDay}) => {
-      const localDateTime = buildLocalDateTime({localDate, timeOfDay});
-      return (
-        version.effectiveFrom <= localDateTime && localDateTime < effectiveUntil
-      );
-    })
-    .map(({timeOfDay, doseTimeId, doseQty}) => ({
-      localDate,
-      timeOfDay,
-      doseTimeId,
-      doseQty,
-      doseUnit: version.doseUnit,
-      strength: version.strength,
-      form: version.form,
-      answer: null,
-    }));
+): DoseOccurrence[] => {
+  const occurrences: DoseOccurrence[] = [];
+  for (const {version, effectiveUntil} of periods) {
+    for (const schedule of listSchedulesOnDate(version, localDate)) {
+      const {timeOfDay, doseTimeId, doseQty} = schedule;
+      const doseTime = buildLocalDateTime({localDate, timeOfDay});
+      if (version.effectiveFrom <= doseTime && doseTime < effectiveUntil) {
+        occurrences.push({
+          localDate,
+          timeOfDay,
+          doseTimeId,
+          doseQty,
+          doseUnit: version.doseUnit,
+          strength: version.strength,
+          form: version.form,
+          answer: null,
+        });
+      }
+    }
+  }
+  return occurrences.sort(compareByTimeOfDay);
+};
 
 const convertToOccurrence = (answer: DoseEvent): DoseOccurrence => ({
   localDate: answer.localDate,
@@ -54,32 +80,23 @@ const convertToOccurrence = (answer: DoseEvent): DoseOccurrence => ({
  * always stands; otherwise the earliest occurrence does, so an edit cannot repeat a dose.
  */
 export const listOccurrences = (
-  data: MemberData,
+  data: AnswerData,
   medicineId: string,
   periods: VersionPeriod[],
   localDate: LocalDate,
 ): DoseOccurrence[] => {
   const dateEvents = data.doseEventsByDate[localDate];
-  const answers = dateEvents
-    ? listEffectiveAnswers(dateEvents).filter(
-        answer => answer.medicineId === medicineId,
-      )
-    : [];
-  const candidates = periods.flatMap(period =>
-    listPeriodOccurrences(period, localDate),
-  );
-  const unanswered = uniqBy(
-    sortBy(candidates, ['timeOfDay']),
-    candidate => candidate.doseTimeId,
-  ).filter(
-    ({doseTimeId, timeOfDay}) =>
-      !answers.some(
-        answer =>
-          answer.doseTimeId === doseTimeId || answer.timeOfDay === timeOfDay,
-      ),
-  );
-  return sortBy(
-    [...answers.map(convertToOccurrence), ...unanswered],
-    ['timeOfDay'],
-  );
+  const answers = dateEvents && groupEffectiveAnswers(dateEvents)[medicineId];
+  const occurrences = answers?.map(convertToOccurrence) ?? [];
+  for (const candidate of listScheduledOccurrences(periods, localDate)) {
+    const isDuplicate = occurrences.some(
+      ({doseTimeId, timeOfDay, answer}) =>
+        doseTimeId === candidate.doseTimeId ||
+        (answer !== null && timeOfDay === candidate.timeOfDay),
+    );
+    if (!isDuplicate) {
+      occurrences.push(candidate);
+    }
+  }
+  return occurrences.sort(compareByTimeOfDay);
 };

@@ -1,8 +1,11 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {ScheduleVersion} from '../../shared/api/types';
 import {
   addDays,
+  buildLocalDate,
   buildLocalDateTime,
   listDates,
+  splitLocalDate,
   splitLocalDateTime,
   type LocalDate,
   type LocalDateTime,
@@ -10,7 +13,11 @@ import {
 import type {MemberData} from '../entities/memberData';
 import {listScheduleVersions} from '../medicines/scheduleVersions';
 import {isScheduledDose, type DoseOccurrence} from './dose';
-import {listOccurrences, type VersionPeriod} from './listOccurrences';
+import {
+  listOccurrences,
+  type AnswerData,
+  type VersionPeriod,
+} from './listOccurrences';
 
 const UNBOUNDED: LocalDateTime = '9999-12-31T23:59';
 
@@ -22,7 +29,7 @@ const MAX_EARLY_ANSWER_DAYS = 7;
 
 /** Returns the doses from the version's first date on that were answered before it was saved. */
 const listEarlyAnsweredDoses = (
-  data: MemberData,
+  data: AnswerData,
   version: ScheduleVersion,
 ): DoseOccurrence[] => {
   const {medicineId, effectiveFrom, createdAt} = version;
@@ -37,7 +44,7 @@ const listEarlyAnsweredDoses = (
 
 /** Returns the time of the first dose beyond `maxDoseCount`, searching up to `endDate`. */
 const findCourseEnd = (
-  data: MemberData,
+  data: AnswerData,
   earlierPeriods: VersionPeriod[],
   period: VersionPeriod,
   endDate: LocalDate,
@@ -74,29 +81,54 @@ const findCourseEnd = (
   return doseTimes[remainingCount] ?? UNBOUNDED;
 };
 
+const listPeriodsInForce = weakMapMemoize(
+  (versions: ScheduleVersion[]): VersionPeriod[] =>
+    versions
+      .map((version, index) => ({
+        version,
+        effectiveUntil: versions
+          .slice(index + 1)
+          .map(laterVersion => laterVersion.effectiveFrom)
+          .reduce(getEarlier, UNBOUNDED),
+      }))
+      .filter(({version}) => version.mode === 'scheduled'),
+);
+
+// Searches whole years, so that the callers' different end dates share one result.
+const applyCourseEnds = weakMapMemoize(
+  (
+    periodsInForce: VersionPeriod[],
+    doseEventsByDate: MemberData['doseEventsByDate'],
+    endYear: number,
+  ): VersionPeriod[] => {
+    const endDate = buildLocalDate({year: endYear, month: 12, day: 31});
+    const periods: VersionPeriod[] = [];
+    for (const period of periodsInForce) {
+      const courseEnd = findCourseEnd(
+        {doseEventsByDate},
+        periods,
+        period,
+        endDate,
+      );
+      const effectiveUntil = getEarlier(period.effectiveUntil, courseEnd);
+      periods.push({version: period.version, effectiveUntil});
+    }
+    return periods;
+  },
+);
+
 /** Returns when each scheduled version of a medicine yields doses. Exact up to `endDate`. */
 export const listVersionPeriods = (
   data: MemberData,
   medicineId: string,
   endDate: LocalDate,
 ): VersionPeriod[] => {
-  const versions = listScheduleVersions(data, medicineId);
-  const periods: VersionPeriod[] = [];
-  versions.forEach((version, index) => {
-    if (version.mode !== 'scheduled') {
-      return;
-    }
-    const replacedAt = versions
-      .slice(index + 1)
-      .map(laterVersion => laterVersion.effectiveFrom)
-      .reduce(getEarlier, UNBOUNDED);
-    const courseEnd = findCourseEnd(
-      data,
-      periods,
-      {version, effectiveUntil: replacedAt},
-      endDate,
-    );
-    periods.push({version, effectiveUntil: getEarlier(replacedAt, courseEnd)});
-  });
-  return periods;
+  const periods = listPeriodsInForce(listScheduleVersions(data, medicineId));
+  return periods.some(({version}) => version.maxDoseCount !== null)
+    ? applyCourseEnds(
+        periods,
+        data.doseEventsByDate,
+        splitLocalDate(endDate).year,
+      )
+    : periods;
 };

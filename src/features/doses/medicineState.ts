@@ -66,9 +66,12 @@ const isCourseFinished = (
     {version, pendingVersions: []},
     today,
   );
+  if (endDate === null) {
+    return false;
+  }
   const startOfToday = {localDate: today, timeOfDay: '00:00'};
   return (
-    endDate !== null &&
+    endDate < today ||
     iterateOccurrences(data, version.medicineId, startOfToday, endDate).next()
       .done === true
   );

@@ -8,7 +8,7 @@ import {
 } from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
 import {MISSED_AFTER_MS, type DoseOccurrence} from './dose';
-import {listOccurrences} from './listOccurrences';
+import {filterPeriodsInRange, listOccurrences} from './listOccurrences';
 import {listVersionPeriods} from './listVersionPeriods';
 
 /** Exceeds the longest gap between two doses that the server accepts. */
@@ -31,7 +31,10 @@ export function* iterateOccurrences(
   startTime: LocalTime,
   endDate: LocalDate,
 ): Generator<DoseOccurrence> {
-  const periods = listVersionPeriods(data, medicineId, endDate);
+  const periods = filterPeriodsInRange(
+    listVersionPeriods(data, medicineId, endDate),
+    {startDate: startTime.localDate, endDate},
+  );
   const startDateTime = buildLocalDateTime(startTime);
   let {localDate} = startTime;
   while (localDate <= endDate) {

@@ -1,5 +1,6 @@
-import {mapValues} from 'es-toolkit';
+import {difference} from 'es-toolkit';
 import type {DoseEvent, EntityType, Schemas} from '../../shared/api/types';
+import {combineDoseEvents, findDoseEvents} from './doseEventTable';
 import type {MemberData} from './memberData';
 import {upsertRows} from './upsertRows';
 
@@ -15,20 +16,15 @@ const omitRows = <Row>(
       )
     : table;
 
-const omitDoseEvents = (
+const listMedicineEvents = (
   table: MemberData['doseEventsByDate'],
-  isDeleted: (event: DoseEvent) => boolean,
-): MemberData['doseEventsByDate'] => {
-  const nextTable = mapValues(table, events =>
-    events.some(isDeleted) ? events.filter(event => !isDeleted(event)) : events,
-  );
-  const hasChanged = Object.keys(table).some(
-    localDate => nextTable[localDate] !== table[localDate],
-  );
-  return hasChanged
-    ? omitRows(nextTable, events => events.length === 0)
-    : table;
-};
+  medicineIds: Set<string>,
+): DoseEvent[] =>
+  medicineIds.size === 0
+    ? []
+    : Object.values(table)
+        .flat()
+        .filter(event => medicineIds.has(event.medicineId));
 
 /** Cascades as the server does. The cost does not grow with the number of `deletions`. */
 export const deleteRows = (
@@ -57,9 +53,13 @@ export const deleteRows = (
       row =>
         ids.scheduleVersions.has(row.id) || ids.medicines.has(row.medicineId),
     ),
-    doseEventsByDate: omitDoseEvents(
+    doseEventsByDate: combineDoseEvents(
       data.doseEventsByDate,
-      row => ids.doseEvents.has(row.id) || ids.medicines.has(row.medicineId),
+      [
+        ...findDoseEvents(data.doseEventsByDate, ids.doseEvents),
+        ...listMedicineEvents(data.doseEventsByDate, ids.medicines),
+      ],
+      difference,
     ),
     stockEntries: omitRows(
       data.stockEntries,

@@ -1,4 +1,5 @@
 import type {Member, Mutation} from '../../shared/api/types';
+import {findDoseEvents} from './doseEventTable';
 import type {MemberData} from './memberData';
 
 /** The person, medicine or record that a mutation is about. */
@@ -21,9 +22,7 @@ const findRow = (
   const {entityType, id} = mutation;
   const row =
     entityType === 'doseEvents'
-      ? Object.values(data.doseEventsByDate)
-          .flat()
-          .find(event => event.id === id)
+      ? findDoseEvents(data.doseEventsByDate, new Set([id]))[0]
       : data[entityType][id];
   return row ?? {id};
 };

@@ -1,5 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {MINUTE_MS} from '../../shared/time';
+import {truncateToMinute} from '../../shared/time';
 import {listMedicineStates, type MedicineState} from '../doses/medicineState';
 import type {MemberData} from '../entities/memberData';
 import {getStockSummary, type StockSummary} from './stockSummary';
@@ -19,4 +19,4 @@ export const listMedicineOverviews = (
   data: MemberData,
   now: number,
 ): readonly MedicineOverview[] =>
-  listOverviewsAtMinute(data, now - (now % MINUTE_MS));
+  listOverviewsAtMinute(data, truncateToMinute(now));

@@ -1,13 +1,13 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {chunk, groupBy, sortBy, sumBy} from 'es-toolkit';
+import {groupBy, sortBy, sumBy} from 'es-toolkit';
 import type {DoseEvent, StockEntry} from '../../shared/api/types';
-import {listEffectiveAnswers} from '../doses/listEffectiveAnswers';
+import {
+  getAnswerTime,
+  isTakenAnswer,
+  listAnswerBatches,
+} from '../doses/effectiveAnswers';
 import type {MemberData} from '../entities/memberData';
 import {convertToThousandths} from '../medicines/quantity';
-
-// Deductions are summed and memoized per batch of dates. An answer replaces only its own date's
-// array, so one batch is recomputed however many years of answers there are.
-const DATES_PER_BATCH = 64;
 
 /** A stored stock entry, or the deduction for taken doses that no entry separates. */
 export type StockMovement = {
@@ -32,21 +32,17 @@ const convertEntry = (entry: StockEntry): StockMovement => ({
 const isPendingEntry = ({at, createdAt}: StockEntry, now: number): boolean =>
   at > createdAt && at > now;
 
-const getTakenAt = (answer: DoseEvent): number =>
-  answer.takenAt ?? answer.actedAt;
+const createEmptyDeduction = (startedAt: number): StockMovement => ({
+  id: `doses/${startedAt}`,
+  reason: 'dose',
+  thousandths: 0,
+  doseCount: 0,
+  startedAt,
+  at: startedAt,
+});
 
-const createDeduction = (answers: DoseEvent[]): StockMovement => {
-  const instants = answers.map(getTakenAt);
-  const startedAt = Math.min(...instants);
-  return {
-    id: `doses/${startedAt}`,
-    reason: 'dose',
-    thousandths: sumBy(answers, ({doseQty}) => convertToThousandths(doseQty)),
-    doseCount: answers.length,
-    startedAt,
-    at: Math.max(...instants),
-  };
-};
+const compareByTime = (first: DoseEvent, second: DoseEvent): number =>
+  getAnswerTime(first) - getAnswerTime(second);
 
 const groupEntriesByMedicine = weakMapMemoize(
   (table: MemberData['stockEntries']) =>
@@ -56,29 +52,25 @@ const groupEntriesByMedicine = weakMapMemoize(
     ),
 );
 
-const groupTakenAnswersByMedicine = weakMapMemoize((...batch: DoseEvent[][]) =>
-  groupBy(
-    batch
-      .flatMap(dateEvents => listEffectiveAnswers(dateEvents))
-      .filter(answer => answer.status === 'taken'),
-    answer => answer.medicineId,
-  ),
-);
-
-const listBatches = weakMapMemoize((table: MemberData['doseEventsByDate']) =>
-  chunk(Object.values(table), DATES_PER_BATCH).map(batch =>
-    groupTakenAnswersByMedicine(...batch),
-  ),
-);
-
+/** Sums the taken doses between each two entries. */
 const listDeductions = weakMapMemoize(
   (answers: DoseEvent[], sortedEntries: StockEntry[]): StockMovement[] => {
-    const startedAt = Math.min(...answers.map(getTakenAt));
-    const laterEntries = sortedEntries.filter(entry => entry.at > startedAt);
-    const answersByNextEntry = groupBy(answers, answer =>
-      laterEntries.findIndex(entry => entry.at > getTakenAt(answer)),
-    );
-    return Object.values(answersByNextEntry).map(createDeduction);
+    const deductions: StockMovement[] = [];
+    let nextEntryAt = -Infinity;
+    for (const answer of answers.filter(isTakenAnswer).sort(compareByTime)) {
+      const at = getAnswerTime(answer);
+      let deduction = deductions.at(-1);
+      if (!deduction || at >= nextEntryAt) {
+        deduction = createEmptyDeduction(at);
+        deductions.push(deduction);
+        nextEntryAt =
+          sortedEntries.find(entry => entry.at > at)?.at ?? Infinity;
+      }
+      deduction.thousandths += convertToThousandths(answer.doseQty);
+      deduction.doseCount += 1;
+      deduction.at = at;
+    }
+    return deductions;
   },
 );
 
@@ -89,7 +81,7 @@ export const listStockMovements = (
   now: number,
 ): StockMovement[] => {
   const entries = groupEntriesByMedicine(data.stockEntries)[medicineId] ?? [];
-  const deductions = listBatches(data.doseEventsByDate).flatMap(batch => {
+  const deductions = listAnswerBatches(data.doseEventsByDate).flatMap(batch => {
     const answers = batch[medicineId];
     return answers ? listDeductions(answers, entries) : [];
   });

@@ -3,11 +3,15 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import {createDateTimeFormatter, type DateTimeSettings} from '../time';
+import {
+  createDateTimeFormatter,
+  truncateToMinute,
+  type DateTimeSettings,
+} from '../time';
 import type {AppThunk, RootState} from './types';
 
 type DeviceState = DateTimeSettings & {
-  /** Epoch milliseconds. Advances each minute, on foreground and with every commit. */
+  /** The start of the current minute, so that a commit alone renders no screen again. */
   now: number;
   timeZone: string;
   isOnline: boolean;
@@ -47,7 +51,7 @@ export const refreshDeviceState =
   (dispatch, _getState, {services: {clock, deviceLocale}}) => {
     dispatch(
       deviceStateChanged({
-        now: clock.getTime(),
+        now: truncateToMinute(clock.getTime()),
         timeZone: deviceLocale.getTimeZone(),
         ...deviceLocale.getDateTimeSettings(),
       }),
