@@ -26,7 +26,6 @@ const copyDocument = async ({
 
 export const nativeFilePicker: FilePicker = {
   pickPhotos: async maxCount => {
-    // A quality below 1 makes the picker re-encode a photo, which removes its GPS position.
     const {assets = [], errorCode} = await launchImageLibrary({
       mediaType: 'photo',
       selectionLimit: maxCount,

@@ -7,12 +7,11 @@ import {
   stat,
 } from '@dr.pogodin/react-native-fs';
 import {toByteArray} from 'base64-js';
-import {Images} from 'react-native-nitro-image';
 import type {PageFileStorage} from '../../shared/services/fileServices';
+import {convertToJpeg} from './convertToJpeg';
 import {convertToFileUri, convertToPath, deletePath} from './filePaths';
 
 const PAGES_DIRECTORY = `${DocumentDirectoryPath}/pages`;
-const JPEG_QUALITY_PERCENT = 80;
 
 // The App Store's guidelines forbid storing health information in iCloud.
 const createPagesDirectory = () =>
@@ -33,18 +32,7 @@ export const nativePageFileStorage: PageFileStorage = {
   readFileHeader: async (uri, byteCount) =>
     toByteArray(await read(convertToPath(uri), byteCount, 0, 'base64')),
 
-  convertToJpeg: async temporaryUri => {
-    const sourcePath = convertToPath(temporaryUri);
-    const image = await Images.loadFromFileAsync(sourcePath);
-    try {
-      return convertToFileUri(
-        await image.saveToTemporaryFileAsync('jpg', JPEG_QUALITY_PERCENT),
-      );
-    } finally {
-      image.dispose();
-      await deletePath(sourcePath);
-    }
-  },
+  convertToJpeg,
 
   // Temporary files are on the same volume, where a move is an atomic rename.
   storeFile: async (temporaryUri, name) => {
