@@ -46,6 +46,7 @@ require('react-native/Libraries/Core/setUpXHR');
 const {v4: createUuid} = require('uuid');
 const yup = require('yup');
 const {answerDoses} = require('../src/features/doses/answerDoses');
+const {shareSummary} = require('../src/features/summary/shareSummary');
 const {i18n} = require('../src/shared/i18n');
 const {convertToInstant} = require('../src/shared/time');
 const {
@@ -129,4 +130,16 @@ test('stores an answer without a listener error', async () => {
   const {doseEventsByDate} = getMemberData(await startStore(services));
   expect(doseEventsByDate).toMatchObject({'2027-02-01': [{status: 'taken'}]});
   expect(services.crashReporter.errors).toEqual([]);
+});
+
+test('renders the summary PDF', async () => {
+  const {store, services} = await createTestStore({
+    mutations: createMedicineMutations(),
+  });
+
+  await store.dispatch(shareSummary(getMemberData(store), 'pdf'));
+
+  expect(services.fileSharer.sharedFiles).toMatchObject([
+    {mimeType: 'application/pdf'},
+  ]);
 });

@@ -29,11 +29,13 @@ test('export with progress, failure and an expired session', async ({
     window.phoneControls.services.tokenStorage.clearTokens(),
   );
   await phone.pressControl('Export');
-  await phone.pressControl('Not now');
+  await phone.getControl('Sign in again').waitFor();
   await phone.captureScreen('export-session-expired');
 });
 
 test('export without a complete backup', async ({phone}) => {
+  // The seeded tokens are invalid, so no request may reach the real server.
+  await phone.page.routeWebSocket('**/live', () => {});
   await phone.launchSeeded({
     members: createDemoHousehold().map(({member}) => ({member})),
   });
@@ -41,7 +43,6 @@ test('export without a complete backup', async ({phone}) => {
   await phone.getControl('Open the summary').waitFor();
   await phone.captureScreen('export-offline');
 
-  await phone.page.routeWebSocket('**/live', () => {});
   await phone.page.route('**/users/me', async route =>
     route.fulfill({
       json: await phone.page.evaluate(

@@ -49,5 +49,5 @@ test('nothing entered but a name that the font lacks', async ({phone}) => {
   await phone.pressControl('Share or print');
   await phone.getControl('Share as text').waitFor();
   await phone.captureScreen('summary-unprintable');
-  await saveSharedPdf(phone, 'Share the PDF anyway', 'summary-unprintable');
+  await saveSharedPdf(phone, 'Share PDF anyway', 'summary-unprintable');
 });

@@ -7,6 +7,7 @@ import type {AppThunk} from '../../shared/store/types';
 import {convertToLocalTime} from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
 import {createSummaryDocument} from './createSummaryDocument';
+import {readPdfFonts} from './pdf/readPdfFonts';
 import {renderSummaryPdf} from './pdf/renderSummaryPdf';
 import {formatDocumentText} from './summaryDocument';
 
@@ -38,9 +39,11 @@ export const shareSummary =
       });
       return {status: 'shared'};
     }
+    // Reading the fonts first lets the spinner render before the libraries block the thread.
+    const fontFiles = await readPdfFonts(fontReader);
     const {bytes, unprintableWords} = await renderSummaryPdf(
       document,
-      fontReader,
+      fontFiles,
     );
     if (format === 'pdf' && unprintableWords.length > 0) {
       return {status: 'unprintable', words: unprintableWords};

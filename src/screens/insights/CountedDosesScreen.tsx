@@ -1,9 +1,12 @@
 import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {selectMemberData} from '../../features/entities/selectors';
 import type {ScreenProps} from '../../shared/navigation/routes';
 import {useAppSelector} from '../../shared/store/hooks';
-import {BackBar, Screen} from '../../shared/ui';
+import {spacing} from '../../shared/theme';
+import {BackBar, Screen, Skeleton} from '../../shared/ui';
 import {CountedDoseList} from '../../widgets/insights/CountedDoseList';
+import {DeferredContent} from '../../widgets/insights/DeferredContent';
 import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
 
 export const CountedDosesScreen = ({
@@ -13,13 +16,25 @@ export const CountedDosesScreen = ({
   const data = useAppSelector(state => selectMemberData(state, memberId));
   return data ? (
     <Screen header={<BackBar />} isScrollable={false}>
-      <CountedDoseList
-        data={data}
-        startDate={startDate}
-        medicineIds={medicineIds}
-      />
+      <DeferredContent
+        fallback={
+          <View style={styles.skeleton}>
+            <Skeleton />
+          </View>
+        }
+      >
+        <CountedDoseList
+          data={data}
+          startDate={startDate}
+          medicineIds={medicineIds}
+        />
+      </DeferredContent>
     </Screen>
   ) : (
     <RemovedItemScreen />
   );
 };
+
+const styles = StyleSheet.create({
+  skeleton: {paddingHorizontal: spacing.gutter},
+});

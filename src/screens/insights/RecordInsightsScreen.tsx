@@ -5,7 +5,8 @@ import {selectMemberData} from '../../features/entities/selectors';
 import {listRecordReadings} from '../../features/records/labReadings';
 import type {ScreenProps} from '../../shared/navigation/routes';
 import {useAppSelector} from '../../shared/store/hooks';
-import {BackBar, Button, EmptyState, Screen} from '../../shared/ui';
+import {BackBar, Button, EmptyState, Screen, Skeleton} from '../../shared/ui';
+import {DeferredContent} from '../../widgets/insights/DeferredContent';
 import {RecordMedicineInsights} from '../../widgets/insights/RecordMedicineInsights';
 import {RecordReadingCharts} from '../../widgets/insights/RecordReadingCharts';
 import {TitleForMember} from '../../widgets/medicines/TitleForMember';
@@ -34,7 +35,11 @@ export const RecordInsightsScreen = ({
         title={t('title')}
         subtitle={record.title}
       />
-      {hasMedicines && <RecordMedicineInsights data={data} record={record} />}
+      {hasMedicines && (
+        <DeferredContent fallback={<Skeleton />}>
+          <RecordMedicineInsights data={data} record={record} />
+        </DeferredContent>
+      )}
       {hasReadings && <RecordReadingCharts data={data} recordId={recordId} />}
       {!hasMedicines && !hasReadings && (
         <EmptyState

@@ -2,8 +2,10 @@ import {compact} from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {selectTextSize} from '../../features/account/accountSlice';
 import type {MedicineState} from '../../features/doses/medicineState';
 import {formatMedicineName} from '../../features/medicines/formatDose';
+import {useAppSelector} from '../../shared/store/hooks';
 import {spacing} from '../../shared/theme';
 import {Icon, Touchable} from '../../shared/ui';
 import {MedicineLabel} from '../medicines/MedicineLabel';
@@ -23,27 +25,31 @@ export const MedicineLink = ({
   childrenLabel,
   onPress,
   children,
-}: MedicineLinkProps): ReactNode => (
-  <Touchable
-    label={compact([
-      formatMedicineName(medicine.name, version.strength),
-      detail,
-      childrenLabel,
-    ]).join(', ')}
-    onPress={() => onPress()}
-    style={styles.row}
-  >
-    <MedicineLabel
-      medicine={medicine}
-      form={version.form}
-      strength={version.strength}
-      detail={detail}
+}: MedicineLinkProps): ReactNode => {
+  // At the larger size the name needs the chevron's width.
+  const showsChevron = useAppSelector(selectTextSize) === 'large';
+  return (
+    <Touchable
+      label={compact([
+        formatMedicineName(medicine.name, version.strength),
+        detail,
+        childrenLabel,
+      ]).join(', ')}
+      onPress={() => onPress()}
+      style={styles.row}
     >
-      <Icon icon={ChevronRight} color="textSecondary" />
-    </MedicineLabel>
-    {children}
-  </Touchable>
-);
+      <MedicineLabel
+        medicine={medicine}
+        form={version.form}
+        strength={version.strength}
+        detail={detail}
+      >
+        {showsChevron && <Icon icon={ChevronRight} color="textSecondary" />}
+      </MedicineLabel>
+      {children}
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {gap: spacing.small, paddingVertical: spacing.gap},

@@ -42,10 +42,13 @@ export const ReadingChart = ({series}: ReadingChartProps): ReactNode => {
   const plotWidth = useChartWidth() - axisWidth;
   // Puts the extreme points on the rules, which run through the middle of their labels.
   const inset = useFontStyle('caption').lineHeight / 2;
+  const lineWidth = plotWidth - 2 * inset;
   const points = listChartPoints(readings).map(({x, y}) => ({
-    x: inset + x * (plotWidth - 2 * inset),
+    x: inset + x * lineWidth,
     y: inset + y * (height - 2 * inset),
   }));
+  // The library closes the area by the chart's spacing, ignoring each point's own.
+  const meanSpacing = lineWidth / Math.max(1, points.length - 1);
   const hasMarkers = points.length <= MAX_MARKER_COUNT;
 
   return (
@@ -86,6 +89,7 @@ export const ReadingChart = ({series}: ReadingChartProps): ReactNode => {
               spacing: (points[index + 1]?.x ?? plotWidth) - x,
             }))}
             initialSpacing={points[0]?.x}
+            spacing={meanSpacing}
             maxValue={height}
             width={plotWidth}
             height={height}

@@ -1,6 +1,7 @@
 import {PDFDocument, PDFPage} from '@cantoo/pdf-lib';
 import {range} from 'es-toolkit';
 import {FakeFontReader} from '../../../../test/fakes/FakeFontReader';
+import {readPdfFonts} from './readPdfFonts';
 import {renderSummaryPdf} from './renderSummaryPdf';
 
 const drawText = jest.spyOn(PDFPage.prototype, 'drawText');
@@ -10,7 +11,7 @@ const renderRows = async (rows: string[][], personName = 'Margaret') => {
   const sections = [{title: 'Summary', tables: [{heading: 'Medicines', rows}]}];
   const result = await renderSummaryPdf(
     {personName, timestamp: 'As of today', note: 'Note', sections},
-    new FakeFontReader(),
+    await readPdfFonts(new FakeFontReader()),
   );
   return {...result, lines: drawText.mock.calls.map(([line]) => line)};
 };

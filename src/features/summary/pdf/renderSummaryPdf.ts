@@ -1,12 +1,11 @@
 import {PDFDocument} from '@cantoo/pdf-lib';
 import fontkit from '@pdf-lib/fontkit';
 import {i18n} from '../../../shared/i18n';
-import type {FontReader} from '../../../shared/services/FontReader';
-import {fonts} from '../../../shared/theme';
 import {formatDocumentText, type SummaryDocument} from '../summaryDocument';
 import {PdfTypeface} from './PdfTypeface';
 import {PdfWriter} from './PdfWriter';
 import {listUnprintableWords} from './printableText';
+import type {PdfFontFiles} from './readPdfFonts';
 
 type SummaryPdf = {
   bytes: Uint8Array;
@@ -16,19 +15,15 @@ type SummaryPdf = {
 
 export const renderSummaryPdf = async (
   document: SummaryDocument,
-  fontReader: FontReader,
+  fontFiles: PdfFontFiles,
 ): Promise<SummaryPdf> => {
   const pdf = await PDFDocument.create();
   pdf.registerFontkit(fontkit);
   pdf.setTitle(i18n.t('summary:share.fileTitle', {name: document.personName}));
   pdf.setLanguage(i18n.language);
-  const embedTypeface = async (fontName: string) =>
-    new PdfTypeface(await pdf.embedFont(await fontReader.readFont(fontName)));
-  const regular = await embedTypeface(fonts.regular);
-  const writer = new PdfWriter(pdf, {
-    regular,
-    bold: await embedTypeface(fonts.bold),
-  });
+  const regular = new PdfTypeface(await pdf.embedFont(fontFiles.regular));
+  const bold = new PdfTypeface(await pdf.embedFont(fontFiles.bold));
+  const writer = new PdfWriter(pdf, {regular, bold});
   const unprintableWords = listUnprintableWords(
     formatDocumentText(document),
     regular.characterSet,
