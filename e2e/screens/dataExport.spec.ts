@@ -53,8 +53,11 @@ test('export without a complete backup', async ({phone}) => {
   await phone.page.route('**/members', route =>
     route.fulfill({json: {members: [], removals: []}}),
   );
-  await phone.page.route(/\/(invitations|claims)$/, route =>
-    route.fulfill({json: []}),
+  await phone.page.route('**/invitations', route =>
+    route.fulfill({json: {invitations: []}}),
+  );
+  await phone.page.route('**/claims', route =>
+    route.fulfill({json: {claims: []}}),
   );
   await phone.page.route('**/members/*', route =>
     route.fulfill({status: 409, json: {code: 'limit_exceeded', message: ''}}),

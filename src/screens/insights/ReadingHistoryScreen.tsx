@@ -48,7 +48,7 @@ export const ReadingHistoryScreen = ({
                 subtitle={compact([
                   data.records[reading.recordId]?.title,
                   formatDate(reading.takenOn, 'shortWithYear'),
-                ]).join(', ')}
+                ]).join('\n')}
                 onPress={() =>
                   navigation.navigate('RecordDetail', {
                     memberId,
