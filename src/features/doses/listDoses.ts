@@ -1,6 +1,5 @@
 import {memoize} from 'es-toolkit';
 import type {Medicine} from '../../shared/api/types';
-import {compareText} from '../../shared/text/compareText';
 import {
   convertToInstant,
   listDates,
@@ -8,6 +7,7 @@ import {
   type TimeOfDay,
 } from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
+import {sortMedicinesByName} from '../medicines/sortMedicinesByName';
 import {
   buildDoseKey,
   getAnsweredDoseKey,
@@ -21,9 +21,6 @@ import {
   listOccurrences,
 } from './listOccurrences';
 import {listVersionPeriods} from './listVersionPeriods';
-
-const compareByName = (first: Medicine, second: Medicine): number =>
-  first.name.localeCompare(second.name) || compareText(first.id, second.id);
 
 const createDose = (
   medicine: Medicine,
@@ -63,15 +60,13 @@ export const listDoses = (
   now: number,
   medicines: Medicine[] = Object.values(data.medicines),
 ): Dose[] => {
-  const periodsByMedicine = [...medicines]
-    .sort(compareByName)
-    .map(medicine => ({
-      medicine,
-      periods: filterPeriodsInRange(
-        listVersionPeriods(data, medicine.id, dateRange.endDate),
-        dateRange,
-      ),
-    }));
+  const periodsByMedicine = sortMedicinesByName(medicines).map(medicine => ({
+    medicine,
+    periods: filterPeriodsInRange(
+      listVersionPeriods(data, medicine.id, dateRange.endDate),
+      dateRange,
+    ),
+  }));
   return listDates(dateRange).flatMap(localDate => {
     const getInstant = memoize((timeOfDay: TimeOfDay) =>
       convertToInstant(localDate, timeOfDay, data.member.timeZone),

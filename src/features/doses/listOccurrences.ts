@@ -88,13 +88,15 @@ export const listOccurrences = (
   const dateEvents = data.doseEventsByDate[localDate];
   const answers = dateEvents && groupEffectiveAnswers(dateEvents)[medicineId];
   const occurrences = answers?.map(convertToOccurrence) ?? [];
-  for (const candidate of listScheduledOccurrences(periods, localDate)) {
-    const isDuplicate = occurrences.some(
-      ({doseTimeId, timeOfDay, answer}) =>
-        doseTimeId === candidate.doseTimeId ||
-        (answer !== null && timeOfDay === candidate.timeOfDay),
+  const candidates = listScheduledOccurrences(periods, localDate);
+  for (const candidate of candidates) {
+    const {doseTimeId, timeOfDay} = candidate;
+    const earliest = candidates.find(other => other.doseTimeId === doseTimeId);
+    const isAnswered = answers?.some(
+      answer =>
+        answer.doseTimeId === doseTimeId || answer.timeOfDay === timeOfDay,
     );
-    if (!isDuplicate) {
+    if (candidate === earliest && !isAnswered) {
       occurrences.push(candidate);
     }
   }

@@ -14,6 +14,7 @@ import {
   listScheduleVersions,
   type VersionTimeline,
 } from '../medicines/scheduleVersions';
+import {sortMedicinesByName} from '../medicines/sortMedicinesByName';
 import {listVersionPeriods} from './listVersionPeriods';
 import {iterateOccurrences, SEARCH_DAY_COUNT} from './upcomingOccurrences';
 
@@ -117,7 +118,7 @@ export const listMedicineStates = (
   now: number,
 ): MedicineState[] =>
   compact(
-    Object.values(data.medicines)
-      .sort((first, second) => first.name.localeCompare(second.name))
-      .map(medicine => getMedicineState(data, medicine, now)),
+    sortMedicinesByName(Object.values(data.medicines)).map(medicine =>
+      getMedicineState(data, medicine, now),
+    ),
   );
