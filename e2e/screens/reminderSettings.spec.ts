@@ -1,4 +1,5 @@
 import {createDemoHousehold} from '../../dev/demo/createDemoHousehold';
+import {scheduleStatusChanged} from '../../src/features/reminders/reminderStatusSlice';
 import type {ReminderPermissions} from '../../src/shared/services/ReminderScheduler';
 import {appForegrounded} from '../../src/shared/store/lifecycleActions';
 import {createTenPrescriptionMutations} from '../../test/factories/tenPrescriptions';
@@ -31,7 +32,7 @@ test('reminder set-up', async ({phone}) => {
   });
   await setPermissions(phone, {notifications: false, exactAlarms: false});
   await captureWithText(phone, 'Set up reminders', 'banner-setup');
-  await phone.pressControl('Set up reminders');
+  await phone.pressControl(/Set up reminders$/);
   await captureWithText(phone, 'Get a reminder', 'setup-prompt');
   await phone.pressControl('Turn on reminders');
   await captureWithText(phone, 'cannot ring yet', 'setup-denied');
@@ -74,8 +75,25 @@ test('check my reminders', async ({phone}) => {
     exactAlarms: true,
   });
   await captureWithText(phone, 'Some are not set', 'check-failed');
+  await phone.pressControl('Back');
+  await captureWithText(phone, 'Some reminders are not set', 'banner-failed');
+  await phone.pressControl(/Check my reminders$/);
   await phone.pressControl(/Rings here/, 'switch');
   await captureWithText(phone, 'Nothing to ring for', 'check-empty');
+});
+
+test('check my reminders before the first reconciliation ends', async ({
+  phone,
+}) => {
+  await phone.launchSeeded();
+  await phone.page.evaluate(type => {
+    const {services, store} = window.phoneControls;
+    services.reminderScheduler.listPending = () => new Promise(() => {});
+    store.dispatch({type, payload: null});
+  }, scheduleStatusChanged.type);
+  await phone.openRoute('ReminderCheck');
+  await phone.page.getByRole('progressbar').waitFor();
+  await phone.captureScreen('reminderSettings-check-loading');
 });
 
 test('reminder sound', async ({phone}) => {
@@ -94,7 +112,7 @@ test('time-zone question', async ({phone}) => {
   });
   await phone.setTime(now);
   await captureWithText(phone, 'Kolkata time', 'zone-banner');
-  await phone.pressControl('Keep or change');
+  await phone.pressControl(/Keep or change$/);
   await phone.pressControl('Save for me');
   await captureWithText(phone, 'Choose one first', 'zone-required');
   await phone.pressControl(/^Keep London times/, 'radio');

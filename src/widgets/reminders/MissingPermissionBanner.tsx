@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PermissionName} from '../../shared/services/ReminderScheduler';
 import type {Tone} from '../../shared/theme';
-import {Banner, Button} from '../../shared/ui';
+import {ActionBanner} from '../../shared/ui';
 import {missingPermissionIcons} from './permissionIcons';
 import {usePermissionSettings} from './usePermissionSettings';
 
@@ -22,18 +22,13 @@ export const MissingPermissionBanner = ({
   const {t} = useTranslation('reminders');
   const openSettings = usePermissionSettings();
   return (
-    <Banner
+    <ActionBanner
       tone={PERMISSION_TONES[name]}
       icon={missingPermissionIcons[name]}
       title={t(`permission.${name}.missing`)}
       message={t(`permission.${name}.help`)}
-    >
-      <Button
-        variant="inverse"
-        size="compact"
-        label={t(`permission.${name}.action`)}
-        onPress={() => openSettings(name)}
-      />
-    </Banner>
+      actionLabel={t(`permission.${name}.action`)}
+      onAction={() => openSettings(name)}
+    />
   );
 };

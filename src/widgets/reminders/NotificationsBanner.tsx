@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectReminderProblem} from '../../features/reminders/selectors';
 import {useAppSelector} from '../../shared/store/hooks';
-import {Banner, Button} from '../../shared/ui';
+import {ActionBanner} from '../../shared/ui';
 import {MissingPermissionBanner} from './MissingPermissionBanner';
 
 const APP_PROBLEMS = {
@@ -23,18 +23,13 @@ export const NotificationsBanner = (): ReactNode => {
   }
   const {icon, routeName} = APP_PROBLEMS[problem];
   return (
-    <Banner
+    <ActionBanner
       tone="warning"
       icon={icon}
       title={t(`banner.${problem}.title`)}
       message={t(`banner.${problem}.message`)}
-    >
-      <Button
-        variant="inverse"
-        size="compact"
-        label={t(`banner.${problem}.action`)}
-        onPress={() => navigation.navigate(routeName)}
-      />
-    </Banner>
+      actionLabel={t(`banner.${problem}.action`)}
+      onAction={() => navigation.navigate(routeName)}
+    />
   );
 };

@@ -10,7 +10,7 @@ import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
 import {colors, radii, spacing} from '../../shared/theme';
 import {getTimeZoneCity} from '../../shared/time';
-import {Badge, DividedList, Text} from '../../shared/ui';
+import {Badge, Text} from '../../shared/ui';
 import {OptionCard} from './OptionCard';
 import {useDeviceTimeFormatter} from './useDeviceTimeFormatter';
 
@@ -34,25 +34,16 @@ export const TimeZoneOption = ({
     [data, timeZone, now],
   );
   const city = getTimeZoneCity(timeZone);
-  const details = compact([
-    {
-      label: t('timeZone.lastDose'),
-      value: lastTakenAt
-        ? formatInstant(lastTakenAt)
-        : t('timeZone.noLastDose'),
-    },
-    {
-      label: t('timeZone.nextReminder'),
-      value: nextReminderAt
-        ? formatInstant(nextReminderAt)
-        : t('timeZone.noNextReminder'),
-    },
-    lastTakenAt &&
-      nextReminderAt && {
-        label: t('timeZone.gap'),
-        value: formatDuration(nextReminderAt - lastTakenAt),
-      },
-  ]);
+  const nextReminder = nextReminderAt
+    ? formatInstant(nextReminderAt)
+    : t('timeZone.noNextReminder');
+  const gap =
+    lastTakenAt !== null &&
+    nextReminderAt !== null &&
+    t('timeZone.gap', {
+      gap: formatDuration(nextReminderAt - lastTakenAt),
+      time: formatInstant(lastTakenAt),
+    });
   const warning =
     passedReminderCount > 0 &&
     t('timeZone.passed', {count: passedReminderCount, city});
@@ -64,22 +55,18 @@ export const TimeZoneOption = ({
         {city},
       )}
       description={compact([
-        ...details.map(({label, value}) => `${label}: ${value}`),
+        `${t('timeZone.nextReminder')}: ${nextReminder}`,
+        gap,
         warning,
       ]).join('. ')}
       {...optionProps}
     >
-      {warning && <Badge tone="warning" icon={TriangleAlert} label={warning} />}
       <View style={styles.details}>
-        <DividedList>
-          {details.map(({label, value}) => (
-            <View key={label} style={styles.row}>
-              <Text color="textSecondary">{label}</Text>
-              <Text variant="itemTitle">{value}</Text>
-            </View>
-          ))}
-        </DividedList>
+        <Text color="textSecondary">{t('timeZone.nextReminder')}</Text>
+        <Text variant="itemTitle">{nextReminder}</Text>
+        {gap && <Text color="textSecondary">{gap}</Text>}
       </View>
+      {warning && <Badge tone="warning" icon={TriangleAlert} label={warning} />}
     </OptionCard>
   );
 };
@@ -87,8 +74,8 @@ export const TimeZoneOption = ({
 const styles = StyleSheet.create({
   details: {
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.gap,
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },
-  row: {paddingVertical: spacing.small},
 });

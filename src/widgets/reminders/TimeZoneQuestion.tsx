@@ -8,7 +8,7 @@ import {selectMemberWithTimeZoneQuestion} from '../../features/reminders/timeZon
 import {selectDeviceTimeZone} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
 import {getTimeZoneCity} from '../../shared/time';
-import {Banner, Button} from '../../shared/ui';
+import {ActionBanner} from '../../shared/ui';
 
 /** Renders nothing unless the phone has changed zone. Asks about one member at a time. */
 export const TimeZoneQuestion = (): ReactNode => {
@@ -22,7 +22,7 @@ export const TimeZoneQuestion = (): ReactNode => {
   }
   const city = getTimeZoneCity(member.timeZone);
   return (
-    <Banner
+    <ActionBanner
       tone="accent"
       icon={Plane}
       title={t('timeZone.title', {city: getTimeZoneCity(deviceTimeZone)})}
@@ -31,15 +31,10 @@ export const TimeZoneQuestion = (): ReactNode => {
           ? t('timeZone.ownQuestion', {city})
           : t('timeZone.memberQuestion', {city, name: member.name})
       }
-    >
-      <Button
-        variant="inverse"
-        size="compact"
-        label={t('timeZone.choose')}
-        onPress={() =>
-          navigation.navigate('TimeZoneChoice', {memberId: member.id})
-        }
-      />
-    </Banner>
+      actionLabel={t('timeZone.choose')}
+      onAction={() =>
+        navigation.navigate('TimeZoneChoice', {memberId: member.id})
+      }
+    />
   );
 };
