@@ -3,15 +3,11 @@ import {
   PARENT_MEMBER_ID,
 } from '../../dev/demo/createDemoHousehold';
 import {MEMBER_ID} from '../../test/factories/accounts';
-import {
-  createMedicineMutations,
-  createSchedule,
-} from '../../test/factories/medicines';
 import {addMedicine} from '../addMedicine';
 import {expect, test} from '../fixtures';
 import type {Phone} from '../Phone';
+import {captureWhenShown, chooseAndContinue} from './medicineFormSteps';
 
-const MEDICINE_ID = '44444444-4444-4444-8444-444444444444';
 const LONG_MEMBER_NAME = 'Bartholomew Montgomery-Featherstonehaugh';
 
 const openAddForm = async (phone: Phone, memberName = 'Dad') => {
@@ -24,44 +20,10 @@ const openAddForm = async (phone: Phone, memberName = 'Dad') => {
   await phone.openRoute('MedicineForm', {memberId: PARENT_MEMBER_ID});
 };
 
-const launchWithMetformin = (phone: Phone, version = {}) =>
-  phone.launchSeeded({
-    now: '2027-02-03T12:00Z',
-    members: [
-      {
-        mutations: createMedicineMutations({
-          id: MEDICINE_ID,
-          mealRelation: 'after',
-          stockQty: 46,
-          version: {
-            schedules: [createSchedule(), createSchedule({timeOfDay: '20:00'})],
-            ...version,
-          },
-        }),
-      },
-    ],
-  });
-
-const openEditForm = (phone: Phone) =>
-  phone.openRoute('MedicineForm', {
-    memberId: MEMBER_ID,
-    medicineId: MEDICINE_ID,
-  });
-
 const submitName = async (phone: Phone, name: string, form = 'Tablet') => {
   await phone.enterText('Medicine name', name);
   await phone.pressControl(form, 'radio');
   await phone.pressControl('Next');
-};
-
-const chooseAndContinue = async (phone: Phone, optionName: string) => {
-  await phone.pressControl(optionName, 'radio');
-  await phone.pressControl('Next');
-};
-
-const captureWhenShown = async (phone: Phone, text: string, name: string) => {
-  await phone.getText(text).first().waitFor();
-  await phone.captureScreen(`medicine-form-${name}`);
 };
 
 test('the four steps', async ({phone}) => {
@@ -113,6 +75,9 @@ test('the optional lines, with long names', async ({phone}) => {
   await captureWhenShown(phone, 'Today counts as day 1', 'review-long-names');
   await phone.pressControl('Change: Directions');
   await captureWhenShown(phone, 'Directions (optional)', 'directions');
+  await phone.pressControl('Done');
+  await phone.pressControl('Change: Food');
+  await captureWhenShown(phone, 'Before or after food?', 'food');
   await phone.pressControl('Done');
   await phone.pressControl('Change: Colour');
   await captureWhenShown(phone, 'Which colour?', 'color');
@@ -183,43 +148,26 @@ test('a name that is already on the list', async ({phone}) => {
   await captureWhenShown(phone, 'already on the list', 'same-name');
 });
 
-test('an edit and its questions', async ({phone}) => {
-  await launchWithMetformin(phone);
-  await openEditForm(phone);
-  await captureWhenShown(phone, 'How often', 'edit');
-  await phone.pressControl('Change: Medicine');
-  await phone.enterText('Strength (optional)', '850 mg');
+test('the confirmations and a failed save', async ({phone}) => {
+  await openAddForm(phone);
+  await phone.enterText('Medicine name', 'Metformin');
+  await phone.pressControl('Back');
+  await captureWhenShown(phone, 'Leave without saving?', 'leave');
+  await phone.pressControl('Keep editing');
   await phone.pressControl('Next');
-  await phone.pressControl('Done');
-  await phone.pressControl('Save');
-  await expect(
-    phone.getText('Choose when the change begins.'),
-  ).toBeInViewport();
-  await phone.captureScreen('medicine-form-edit-questions');
-  await phone.pressControl(/^From tomorrow/, 'radio');
-  await phone.enterText('Tablets in stock', '56');
-  await phone.pressControl('Save');
-  await phone.getText('is saved').waitFor();
-  await phone.getText('is saved').waitFor({state: 'hidden'});
-  await openEditForm(phone);
-  await phone.pressControl('Change: How often');
-  await phone.pressControl('Every few days', 'radio');
-  await chooseAndContinue(phone, '2');
-  await phone.pressControl('Done');
-  await phone.pressControl('On a later day', 'radio');
-  await phone.captureScreen('medicine-form-edit-planned-and-interval');
-});
-
-test('a paused medicine', async ({phone}) => {
-  await launchWithMetformin(phone, {mode: 'paused'});
-  await openEditForm(phone);
-  await captureWhenShown(phone, 'stays paused', 'edit-paused');
-});
-
-test('a finished course', async ({phone}) => {
-  await launchWithMetformin(phone, {endDate: '2027-02-02'});
-  await openEditForm(phone);
-  await captureWhenShown(phone, 'starts this medicine again', 'restart');
+  await chooseAndContinue(phone, 'Once a day');
+  await chooseAndContinue(phone, '1');
+  await phone.pressControl('Change: How much and when');
+  await phone.enterText('Tablets each time', '');
+  await phone.pressControl('Back');
+  await captureWhenShown(phone, 'without this change?', 'undo');
+  await phone.pressControl('Go back');
+  await phone.page.evaluate(() => {
+    window.phoneControls.services.keyValueStorage.setMany = () =>
+      Promise.reject(new Error('simulated storage failure'));
+  });
+  await phone.pressControl('Save for Dad');
+  await captureWhenShown(phone, 'That was not saved', 'save-failed');
 });
 
 test('medicines from a scanned prescription', async ({phone}) => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {v4 as createUuid} from 'uuid';
 import {
   ALL_TIMES_KEY,
   createEmptyDosageValues,
@@ -8,7 +9,12 @@ import {
 import {formatQuantityInput} from '../../src/features/medicines/quantity';
 import {addDays, addMinutes} from '../../src/shared/time';
 
-const DOSE_TIME_IDS = ['first', 'second', 'third', 'fourth'];
+const DOSE_TIME_IDS = [
+  createUuid(),
+  createUuid(),
+  createUuid(),
+  createUuid(),
+] as const;
 
 const createCountArbitrary = (max: number) =>
   fc.integer({min: 1, max}).map(String);
@@ -25,10 +31,10 @@ const createAmountsArbitrary = (allowsZero: boolean) => {
   const laterAmount = allowsZero ? fc.oneof(amount, fc.constant('0')) : amount;
   return fc.record({
     [ALL_TIMES_KEY]: amount,
-    first: amount,
-    second: laterAmount,
-    third: laterAmount,
-    fourth: laterAmount,
+    [DOSE_TIME_IDS[0]]: amount,
+    [DOSE_TIME_IDS[1]]: laterAmount,
+    [DOSE_TIME_IDS[2]]: laterAmount,
+    [DOSE_TIME_IDS[3]]: laterAmount,
   });
 };
 

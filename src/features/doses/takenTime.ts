@@ -1,11 +1,12 @@
-import {mixed, object, string, type ObjectSchema, type Schema} from 'yup';
+import {mixed, object, type ObjectSchema, type Schema} from 'yup';
 import {i18n} from '../../shared/i18n';
 import {
   convertToInstant,
   type LocalDate,
   type TimeOfDay,
 } from '../../shared/time';
-import {MAX_QUANTITY, parseQuantity} from '../medicines/quantity';
+import {createQuantitySchema} from '../medicines/createQuantitySchema';
+import {parseQuantity} from '../medicines/quantity';
 
 /** The answer to "When did you take it?". The date and time apply to the choice `custom`. */
 export type TakenTime = {
@@ -63,16 +64,9 @@ export const createAsNeededDoseSchema = (
 ): ObjectSchema<AsNeededDoseValues> =>
   object({
     takenTime: createTakenTimeSchema(limits),
-    quantity: string()
-      .defined()
-      .test((text, {createError}) => {
-        const quantity = parseQuantity(text);
-        if (quantity === null) {
-          return createError({message: i18n.t('dosage:invalidQuantity')});
-        }
-        return (
-          (quantity > 0 && quantity <= MAX_QUANTITY) ||
-          createError({message: i18n.t('doses:asNeeded.quantityRange')})
-        );
-      }),
+    quantity: createQuantitySchema().test(
+      'positive',
+      i18n.t('doses:asNeeded.quantityRequired'),
+      text => Boolean(parseQuantity(text)),
+    ),
   });

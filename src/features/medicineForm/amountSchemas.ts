@@ -7,10 +7,10 @@ import {
   listDoseWeekdays,
 } from './activeChoices';
 import {
-  createTextSchema,
-  findDayCountError,
-  findPositiveQuantityError,
-  findQuantityError,
+  applySchemaIf,
+  createAmountSchema,
+  createDayCountSchema,
+  createPositiveAmountSchema,
 } from './fieldSchemas';
 import type {Amounts, DosageValues, TaperStepValues} from './formValues';
 
@@ -24,9 +24,9 @@ const createAmountsSchema = (
   const allowsZero =
     getAmountPattern(values) !== 'constant' &&
     amountKeys.some(amountKey => parseQuantity(amounts[amountKey] ?? ''));
-  const amountSchema = createTextSchema(
-    allowsZero ? findQuantityError : findPositiveQuantityError,
+  const amountSchema = applySchemaIf(
     isActive,
+    allowsZero ? createAmountSchema() : createPositiveAmountSchema(),
   );
   return object(
     Object.fromEntries(amountKeys.map(amountKey => [amountKey, amountSchema])),
@@ -51,9 +51,9 @@ export const createAmountSchemas = (values: DosageValues): ObjectShape => {
     const stepIndex = values.taperSteps.indexOf(step);
     return object({
       amounts: createAmountsSchema(values, step.amounts, isActive),
-      dayCount: createTextSchema(
-        findDayCountError,
+      dayCount: applySchemaIf(
         isActive && !isTaperStepOngoing(values, stepIndex),
+        createDayCountSchema(),
       ),
     });
   };

@@ -31,7 +31,7 @@ export type Draft = DraftContext & {
   localNow: LocalTime;
   /** Null for a new medicine. */
   state: MedicineState | null;
-  /** The version in force, if its dosage took effect while the form was open. */
+  /** The version in force, if it took effect while the form was open and differs from `dosage`. */
   concurrentVersion: ScheduleVersion | null;
   dosage: Dosage;
   /** Always true for a new or restarted medicine. */
@@ -114,6 +114,9 @@ export const createDraft = (
     dateQuestion = 'effectiveDate';
   }
   const changeDate = dateQuestion ? getChosenDate(values, today) : today;
+  const dosage = movesStartDate
+    ? convertToDosage({...values, startDate: changeDate})
+    : entered;
 
   return {
     data,
@@ -123,12 +126,12 @@ export const createDraft = (
     localNow,
     state,
     concurrentVersion:
-      state && baseVersion && !isSameDosage(baseVersion, state.version)
+      state &&
+      baseVersion &&
+      [baseVersion, dosage].every(known => !isSameDosage(known, state.version))
         ? state.version
         : null,
-    dosage: movesStartDate
-      ? convertToDosage({...values, startDate: changeDate})
-      : entered,
+    dosage,
     hasDosageChange: !isEdit || isDosageEdit,
     hasProductChange: !isSameProduct(previous, entered),
     inactiveMode,

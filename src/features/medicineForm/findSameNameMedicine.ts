@@ -1,4 +1,4 @@
-import {deburr} from 'es-toolkit';
+import {createComparisonKey} from '../../shared/text/normalizeText';
 import {
   isPastMedicine,
   listMedicineStates,
@@ -9,15 +9,11 @@ import type {MedicineFormValues} from './formValues';
 
 export type SameNameMedicine = MedicineState & {hasSameStrength: boolean};
 
-const createComparisonKey = (text: string | null): string =>
-  deburr(text ?? '')
-    .toLowerCase()
-    .replace(/[\s-]/g, '');
+// `createComparisonKey` drops punctuation, which would make "2.5 mg" equal "25 mg".
+const createStrengthKey = (strength: string | null): string =>
+  (strength ?? '').toLowerCase().replace(/\s/g, '');
 
-const isSameText = (first: string | null, second: string): boolean =>
-  createComparisonKey(first) === createComparisonKey(second);
-
-/** Ignores past medicines, case, accents, spaces and hyphens, and prefers the same strength. */
+/** Ignores past medicines and prefers the same strength. */
 export const findSameNameMedicine = (
   data: MemberData,
   {name, strength}: Pick<MedicineFormValues, 'name' | 'strength'>,
@@ -25,11 +21,15 @@ export const findSameNameMedicine = (
 ): SameNameMedicine | null => {
   const matches = listMedicineStates(data, now)
     .filter(
-      state => !isPastMedicine(state) && isSameText(state.medicine.name, name),
+      state =>
+        !isPastMedicine(state) &&
+        createComparisonKey(state.medicine.name) === createComparisonKey(name),
     )
     .map(state => ({
       ...state,
-      hasSameStrength: isSameText(state.version.strength, strength),
+      hasSameStrength:
+        createStrengthKey(state.version.strength) ===
+        createStrengthKey(strength),
     }));
   return matches.find(match => match.hasSameStrength) ?? matches[0] ?? null;
 };

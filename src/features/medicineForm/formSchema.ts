@@ -1,19 +1,19 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import type {Resolver} from 'react-hook-form';
 import {array, mixed, object, string, type AnyObjectSchema} from 'yup';
+import {createTextSchema} from '../../shared/forms/createTextSchema';
 import {i18n} from '../../shared/i18n';
 import {getEndMode, hasChosenWeekdays} from './activeChoices';
 import {createAmountSchemas} from './amountSchemas';
 import {
-  createCountRule,
-  createMaxLengthRule,
-  createTextSchema,
-  findDayCountError,
-  findQuantityError,
-  type TextRule,
+  applySchemaIf,
+  createAmountSchema,
+  createCountSchema,
+  createDayCountSchema,
 } from './fieldSchemas';
 import type {FormOrigin} from './formOrigin';
 import type {DosageValues, MedicineFormValues} from './formValues';
+import {normalizeText} from './readValues';
 import {hasNewStockCount, isStockTracked} from './stockValues';
 
 const t = i18n.getFixedT(null, 'medicineForm');
@@ -24,37 +24,31 @@ const MAX_INSTRUCTIONS_LENGTH = 200;
 const MAX_DAY_OF_MONTH = 31;
 const MAX_COURSE_DOSE_COUNT = 1000;
 
-const UNCHECKED = mixed().nullable();
-
-const findNameError: TextRule = text =>
-  text.trim() === ''
-    ? t('errors.name')
-    : createMaxLengthRule(MAX_NAME_LENGTH)(text);
-
 const createFrequencySchemas = (values: DosageValues) => {
   const {frequency} = values;
   const isHourly = frequency === 'everyNHours';
+  const dayCountSchema = createDayCountSchema();
   return {
     frequency: mixed().required(t('errors.frequency')),
-    weekdays: hasChosenWeekdays(values)
-      ? array().min(1, t('errors.weekdays'))
-      : UNCHECKED,
-    intervalDays: createTextSchema(
-      findDayCountError,
-      frequency === 'everyNDays',
+    weekdays: applySchemaIf(
+      hasChosenWeekdays(values),
+      array().min(1, t('errors.weekdays')),
     ),
-    intervalHours: isHourly
-      ? mixed().required(t('errors.intervalHours'))
-      : UNCHECKED,
-    firstDoseTime: isHourly
-      ? mixed().required(i18n.t('time.invalid'))
-      : UNCHECKED,
-    dayOfMonth: createTextSchema(
-      createCountRule(MAX_DAY_OF_MONTH),
+    intervalDays: applySchemaIf(frequency === 'everyNDays', dayCountSchema),
+    intervalHours: applySchemaIf(
+      isHourly,
+      mixed().required(t('errors.intervalHours')),
+    ),
+    firstDoseTime: applySchemaIf(
+      isHourly,
+      mixed().required(i18n.t('time.invalid')),
+    ),
+    dayOfMonth: applySchemaIf(
       frequency === 'monthly',
+      createCountSchema(MAX_DAY_OF_MONTH),
     ),
-    daysOn: createTextSchema(findDayCountError, frequency === 'cyclic'),
-    daysOff: createTextSchema(findDayCountError, frequency === 'cyclic'),
+    daysOn: applySchemaIf(frequency === 'cyclic', dayCountSchema),
+    daysOff: applySchemaIf(frequency === 'cyclic', dayCountSchema),
   };
 };
 
@@ -66,9 +60,10 @@ const createDoseTimesSchema = ({frequency, doseTimes}: DosageValues) => {
       .required(i18n.t('time.invalid'))
       .test('unique', t('errors.duplicateTime'), isUnique),
   });
-  return frequency === 'asNeeded'
-    ? UNCHECKED
-    : array(doseTimeSchema).min(1, t('errors.noTime'));
+  return applySchemaIf(
+    frequency !== 'asNeeded',
+    array(doseTimeSchema).min(1, t('errors.noTime')),
+  );
 };
 
 const createDateSchemas = (values: DosageValues) => {
@@ -77,18 +72,21 @@ const createDateSchemas = (values: DosageValues) => {
   const dateSchema = string().required(i18n.t('date.invalid'));
   return {
     startDate: dateSchema,
-    endDate:
-      endMode === 'date'
-        ? dateSchema.test(
-            'notBeforeStart',
-            t('errors.endBeforeStart'),
-            endDate => startDate === null || endDate >= startDate,
-          )
-        : UNCHECKED,
-    courseDayCount: createTextSchema(findDayCountError, endMode === 'dayCount'),
-    courseDoseCount: createTextSchema(
-      createCountRule(MAX_COURSE_DOSE_COUNT),
+    endDate: applySchemaIf(
+      endMode === 'date',
+      dateSchema.test(
+        'notBeforeStart',
+        t('errors.endBeforeStart'),
+        endDate => startDate === null || endDate >= startDate,
+      ),
+    ),
+    courseDayCount: applySchemaIf(
+      endMode === 'dayCount',
+      createDayCountSchema(),
+    ),
+    courseDoseCount: applySchemaIf(
       endMode === 'doseCount',
+      createCountSchema(MAX_COURSE_DOSE_COUNT),
     ),
   };
 };
@@ -99,22 +97,20 @@ const createFormSchema = (
   values: MedicineFormValues,
 ): AnyObjectSchema =>
   object({
-    name: createTextSchema(findNameError),
-    strength: createTextSchema(createMaxLengthRule(MAX_STRENGTH_LENGTH)),
-    instructions: createTextSchema(
-      createMaxLengthRule(MAX_INSTRUCTIONS_LENGTH),
-    ),
+    name: createTextSchema(MAX_NAME_LENGTH).required(t('errors.name')),
+    strength: createTextSchema(MAX_STRENGTH_LENGTH),
+    instructions: createTextSchema(MAX_INSTRUCTIONS_LENGTH),
     ...createFrequencySchemas(values),
     ...createAmountSchemas(values),
     doseTimes: createDoseTimesSchema(values),
     ...createDateSchemas(values),
-    stockQuantity: createTextSchema(
-      findQuantityError,
+    stockQuantity: applySchemaIf(
       hasNewStockCount(values),
+      createAmountSchema(),
     ),
-    refillThreshold: createTextSchema(
-      findQuantityError,
+    refillThreshold: applySchemaIf(
       isStockTracked(origin, values),
+      createAmountSchema(),
     ),
   });
 
@@ -123,7 +119,12 @@ export const createFormResolver =
   (origin: FormOrigin): Resolver<MedicineFormValues> =>
   (values, context, options) =>
     yupResolver(createFormSchema(origin, values), {strict: true})(
-      values,
+      {
+        ...values,
+        name: normalizeText(values.name),
+        strength: normalizeText(values.strength),
+        instructions: normalizeText(values.instructions),
+      },
       context,
       options,
     );

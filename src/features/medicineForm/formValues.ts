@@ -11,6 +11,9 @@ export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** The key in `Amounts` of the amount that applies to every dose time. */
 export const ALL_TIMES_KEY = 'allTimes';
 
+/** Keeps 24 dose times within the server's limit of 500 schedules. */
+export const MAX_TAPER_STEP_COUNT = 20;
+
 const DEFAULT_REFILL_THRESHOLD = '5';
 
 export type Frequency =

@@ -1,8 +1,5 @@
 const THOUSANDTHS_PER_UNIT = 1000;
 
-/** The server's limit for any quantity. */
-export const MAX_QUANTITY = 999_999;
-
 /** Quantities are added as integer thousandths, since 0.1 + 0.2 is not 0.3 in binary. */
 export const convertToThousandths = (quantity: number): number =>
   Math.round(quantity * THOUSANDTHS_PER_UNIT);

@@ -1,7 +1,8 @@
-import {object, string, type ObjectSchema, type StringSchema} from 'yup';
+import {object, string, type ObjectSchema} from 'yup';
 import {i18n} from '../../shared/i18n';
 import {addDays, type LocalDate} from '../../shared/time';
-import {MAX_QUANTITY, parseQuantity} from '../medicines/quantity';
+import {createQuantitySchema} from '../medicines/createQuantitySchema';
+import {parseQuantity} from '../medicines/quantity';
 
 const t = i18n.getFixedT(null, 'stock');
 
@@ -11,27 +12,12 @@ export type RefillValues = {quantity: string; date: LocalDate | null};
 
 export type StockCountValues = {quantity: string; refillThreshold: string};
 
-/** Accepts empty text; `required` refuses it. */
-const createQuantitySchema = (): StringSchema<string> =>
-  string()
-    .trim()
-    .defined()
-    .test(
-      'format',
-      i18n.t('invalidQuantity', {ns: 'dosage'}),
-      text => text === '' || parseQuantity(text) !== null,
-    )
-    .test(
-      'maximum',
-      t('errors.tooLarge', {maximum: MAX_QUANTITY}),
-      text => (parseQuantity(text) ?? 0) <= MAX_QUANTITY,
-    );
-
 export const createRefillSchema = (
   today: LocalDate,
 ): ObjectSchema<RefillValues> =>
   object({
     quantity: createQuantitySchema()
+      .trim()
       .required(t('errors.refillRequired'))
       .test(
         'positive',
@@ -60,8 +46,8 @@ export const createStockCountSchema = (
   object({
     quantity: isStockTracked
       ? createQuantitySchema()
-      : createQuantitySchema().required(t('errors.countRequired')),
-    refillThreshold: createQuantitySchema().required(
-      t('errors.thresholdRequired'),
-    ),
+      : createQuantitySchema().trim().required(t('errors.countRequired')),
+    refillThreshold: createQuantitySchema()
+      .trim()
+      .required(t('errors.thresholdRequired')),
   });

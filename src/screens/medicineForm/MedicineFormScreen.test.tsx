@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {getMemberData} from '../../../test/createTestStore';
@@ -160,6 +161,29 @@ describe('saving', () => {
     await pressControl('Save');
 
     expect(listDoseLines(store, '02-01')).toEqual(['02-01 08:00 1 tablet']);
+  });
+
+  test('ignores a second press while the screen is closing', async () => {
+    const {store} = await renderMedicineForm();
+    await enterDailyTablet();
+    // As the only route, the form cannot go back and stays mounted, as it does in a transition.
+    await act(async () =>
+      navigationRef.dispatch(state =>
+        CommonActions.reset({
+          ...state,
+          index: 0,
+          routes: state.routes.slice(-1),
+        }),
+      ),
+    );
+    jest.spyOn(console, 'error').mockImplementation();
+
+    await pressControl('Save');
+    await pressControl('Save');
+
+    expect(Object.values(getMemberData(store).scheduleVersions)).toHaveLength(
+      1,
+    );
   });
 
   test.each([

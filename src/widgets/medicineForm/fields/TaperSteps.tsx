@@ -7,6 +7,7 @@ import {isTaperStepOngoing} from '../../../features/medicineForm/activeChoices';
 import {formatUnitLabel} from '../../../features/medicineForm/doseUnits';
 import {
   createEmptyTaperStep,
+  MAX_TAPER_STEP_COUNT,
   type MedicineFormValues,
 } from '../../../features/medicineForm/formValues';
 import {useDateTimeFormatter} from '../../../shared/store/hooks';
@@ -23,9 +24,6 @@ import type {FormPageProps} from '../formPageProps';
 import {WarningNote} from '../WarningNote';
 import {AmountFields} from './AmountFields';
 import {CountField} from './CountField';
-
-/** Keeps 24 dose times within the server's limit of 500 schedules. */
-const MAX_STEP_COUNT = 20;
 
 export const TaperSteps = ({
   origin,
@@ -92,7 +90,7 @@ export const TaperSteps = ({
         />
       )}
       {fields.map((field, index) => renderStep(field.id, index))}
-      {fields.length < MAX_STEP_COUNT && (
+      {fields.length < MAX_TAPER_STEP_COUNT && (
         <Button
           variant="secondary"
           icon={Plus}
