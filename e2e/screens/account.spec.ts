@@ -64,6 +64,9 @@ test('settings', async ({phone}) => {
   await phone.openRoute('Disclaimer');
   await phone.captureScreen('settings-disclaimer');
 
+  await phone.openRoute('AddContact', {channel: 'email'});
+  await phone.captureScreen('settings-contact');
+
   await phone.openRoute('AddContactCode', {
     channel: 'email',
     destination: 'margaret.featherstonehaugh@example.com',
@@ -74,6 +77,12 @@ test('settings', async ({phone}) => {
   await phone.pressControl('Send the code');
   await phone.getText(/There is no connection/).waitFor();
   await phone.captureScreen('settings-delete-account-offline');
+
+  await phone.openRoute('DeleteAccountCode', {
+    channel: 'email',
+    destination: 'margaret@example.com',
+  });
+  await phone.captureScreen('settings-delete-account-code');
 
   await phone.openRoute('SignOut');
   await phone.captureScreen('settings-sign-out');

@@ -1,5 +1,6 @@
 import {createDemoHousehold} from '../../dev/demo/createDemoHousehold';
-import {createMemberLink} from '../../test/factories/accounts';
+import {createMemberLink, MEMBER_ID} from '../../test/factories/accounts';
+import {createMedicineAt} from '../../test/factories/answers';
 import {addParent, claimFamilyCode, createFamilyCode} from '../familySteps';
 import {test} from '../fixtures';
 import {signUp} from '../signIn';
@@ -57,6 +58,52 @@ test('member form', async ({phone}) => {
   await phone.captureScreen('family-form-time-zone');
 });
 
+test('a patient with two own members', async ({phone}) => {
+  const copy = {
+    id: 'copied-member',
+    name: 'Mum',
+    createdAt: Date.parse('2027-01-20T09:00Z'),
+  };
+  await phone.launchSeeded({
+    members: [
+      {mutations: createMedicineAt('20:00')},
+      {member: copy, mutations: createMedicineAt('20:00')},
+    ],
+  });
+  await phone.captureScreen('family-duplicates-home');
+
+  await phone.pressControl('Medicines', 'tab');
+  await phone.pressControl(/Choose a person$/);
+  await phone.captureScreen('family-switcher');
+
+  await phone.pressControl('Cancel');
+  await phone.openRoute('MemberDeletion', {memberId: MEMBER_ID});
+  await phone.captureScreen('family-deletion-own-list');
+});
+
+test('the state of a link on Home', async ({phone}) => {
+  const unlinkedMember = {
+    id: 'unlinked-member',
+    name: 'Dad',
+    relation: 'parent',
+    linkStatus: 'unlinked',
+  } as const;
+  await phone.launchSeeded({
+    members: [
+      {},
+      {member: LINKED_MEMBER, mutations: createMedicineAt('20:00')},
+      {member: unlinkedMember, mutations: createMedicineAt('20:00')},
+    ],
+  });
+  await phone.pressControl('Annapurna', 'radio');
+  await phone.getText(/^Not on Anna/).scrollIntoViewIfNeeded();
+  await phone.captureScreen('family-delivery-home');
+
+  await phone.pressControl('Dad', 'radio');
+  await phone.getText('No longer shared').scrollIntoViewIfNeeded();
+  await phone.captureScreen('family-unlinked-home');
+});
+
 test('linking', async ({phone, secondPhone}) => {
   await signUp(phone, 'Anil');
   await addParent(phone);
@@ -75,6 +122,11 @@ test('linking', async ({phone, secondPhone}) => {
 
   await phone.getControl('No, do not share').waitFor();
   await phone.captureScreen('family-approval');
+
+  await phone.pressControl('Back');
+  await phone.pressControl('See medicines');
+  await phone.pressControl('Home', 'tab');
+  await phone.captureScreen('family-approval-home');
 
   await phone.pressControl('No, do not share');
   await secondPhone.getText('Anil did not agree to share').waitFor();

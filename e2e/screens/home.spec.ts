@@ -2,6 +2,7 @@ import {appendAnswers, createMedicineAt} from '../../test/factories/answers';
 import {createMedicineMutations} from '../../test/factories/medicines';
 import {createTenPrescriptions} from '../../test/factories/tenPrescriptions';
 import {expect, test} from '../fixtures';
+import {performDoubleTap} from '../performDoubleTap';
 import {
   createDemoSeed,
   createLinkedMember,
@@ -42,16 +43,11 @@ test('a second tap on the same spot leaves the other due slot unanswered', async
     members: [{mutations: createMedicineAt('22:00', '23:30')}],
   });
   await phone.captureScreen('home-several-due');
-  const box = await phone.getControl('Taken').first().boundingBox();
-  if (!box) {
-    throw new Error('the Taken button has no bounding box');
-  }
-  const pressSpot = () =>
-    phone.page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
 
-  await pressSpot();
-  await phone.getControl(/^Undo/).waitFor();
-  await pressSpot();
+  await performDoubleTap(
+    phone.getControl('Taken').first(),
+    phone.getControl(/^Undo/),
+  );
 
   await phone.captureScreen('home-several-due-one-taken');
   await expect(phone.getControl(/^Undo: 10:00/)).toBeVisible();
@@ -116,4 +112,24 @@ test('a failed write', async ({phone}) => {
   await phone.pressControl('Taken');
   await phone.getText(/^That was not saved/).waitFor();
   await phone.captureScreen('home-save-failed');
+});
+
+test('a reminder problem is in view beside nine due medicines', async ({
+  phone,
+}) => {
+  await phone.launchSeeded({members: [createNineMedicineMember()]});
+  await phone.page.evaluate(() => {
+    window.phoneControls.services.reminderScheduler.permissions.notifications = false;
+    window.phoneControls.returnToApp();
+  });
+  await expect(phone.getText('Reminders cannot ring')).toBeInViewport();
+  await phone.captureScreen('home-due-cannot-ring');
+});
+
+test('another member’s dose is due', async ({phone}) => {
+  await phone.launchSeeded({
+    members: [{mutations: createMedicineAt('20:00')}, createLinkedMember()],
+  });
+  await expect(phone.getControl('See what is due')).toBeInViewport();
+  await phone.captureScreen('home-other-member-due');
 });

@@ -1,15 +1,16 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {selectIsSessionExpired} from '../../features/account/accountSlice';
 import {
+  selectDoSharedMedicinesNeedSetup,
   selectHasMedicines,
   selectOnboardingStage,
 } from '../../features/session/onboarding';
 import {OwnNameScreen} from '../../screens/onboarding/OwnNameScreen';
 import {RestoreScreen} from '../../screens/onboarding/RestoreScreen';
-import type {ScreenProps} from '../../shared/navigation/routes';
 import {useAppSelector} from '../../shared/store/hooks';
 import {TabNavigator} from './TabNavigator';
+import {usePromptRoute} from './usePromptRoute';
 
 const STAGE_COMPONENTS = {
   restore: RestoreScreen,
@@ -18,9 +19,10 @@ const STAGE_COMPONENTS = {
 };
 
 /** The bottom of the signed-in stack: the restore, then the user's name, then the tabs. */
-export const SignedInRoot = ({navigation}: ScreenProps<'Tabs'>): ReactNode => {
+export const SignedInRoot = (): ReactNode => {
   const stage = useAppSelector(selectOnboardingStage);
   const hasMedicines = useAppSelector(selectHasMedicines);
+  const navigation = useNavigation();
   const previousStage = useRef(stage);
 
   useEffect(() => {
@@ -34,20 +36,11 @@ export const SignedInRoot = ({navigation}: ScreenProps<'Tabs'>): ReactNode => {
     previousStage.current = stage;
   }, [navigation, hasMedicines, stage]);
 
-  const isFocused = useIsFocused();
-  const isSessionExpired = useAppSelector(selectIsSessionExpired);
-  const wasSessionExpired = useRef(isSessionExpired);
-
-  // Waits for focus so that it never covers the Dose screen or a form.
-  useEffect(() => {
-    if (!isFocused) {
-      return;
-    }
-    if (isSessionExpired && !wasSessionExpired.current) {
-      navigation.navigate('SignInAgain');
-    }
-    wasSessionExpired.current = isSessionExpired;
-  }, [isFocused, isSessionExpired, navigation]);
+  usePromptRoute(
+    'ReminderSetup',
+    useAppSelector(selectDoSharedMedicinesNeedSetup),
+  );
+  usePromptRoute('SignInAgain', useAppSelector(selectIsSessionExpired));
 
   const StageComponent = STAGE_COMPONENTS[stage];
   return <StageComponent />;

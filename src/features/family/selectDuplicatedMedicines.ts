@@ -1,12 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sortBy} from 'es-toolkit';
 import type {Medicine} from '../../shared/api/types';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {selectUserId} from '../account/accountSlice';
 import {isActiveMedicine, listMedicineStates} from '../doses/medicineState';
 import {selectMemberDataById} from '../entities/selectors';
 import {findSameNameMedicine} from '../medicineForm/findSameNameMedicine';
-import {isOwnMember} from '../members/memberIdentity';
+import {listOwnMemberData} from '../members/listVisibleMembers';
 
 export type DuplicatedMedicine = {memberId: string; medicine: Medicine};
 
@@ -17,9 +16,9 @@ export type DuplicatedMedicine = {memberId: string; medicine: Medicine};
 export const selectDuplicatedMedicines = createSelector(
   [selectMemberDataById, selectUserId, selectNow],
   (dataById, userId, now): DuplicatedMedicine[] => {
-    const [primaryData, ...otherData] = sortBy(
-      Object.values(dataById).filter(({member}) => isOwnMember(member, userId)),
-      [({member}) => (member.link ? 0 : 1), ({member}) => -member.createdAt],
+    const [primaryData, ...otherData] = listOwnMemberData(
+      Object.values(dataById),
+      userId,
     );
     return otherData.flatMap(data =>
       listMedicineStates(data, now)

@@ -1,10 +1,12 @@
 import {commitAction} from '../../shared/store/commitAction';
 import type {AppThunk, RootState} from '../../shared/store/types';
 import {selectUserId, userUpdated} from '../account/accountSlice';
+import type {MemberData} from '../entities/memberData';
 import {selectMemberDataById} from '../entities/selectors';
 import {addMember} from '../members/addMember';
 import {isOwnMember} from '../members/memberIdentity';
 import {selectMembers} from '../members/selectors';
+import {selectIsReminderSetupComplete} from '../reminders/remindersSlice';
 import {selectHasCompletedFirstSync} from '../sync/selectors';
 
 export type OnboardingStage = 'restore' | 'ownName' | 'complete';
@@ -36,7 +38,17 @@ export const createOwnMember =
     );
   };
 
+const hasMedicines = (data: MemberData): boolean =>
+  Object.keys(data.medicines).length > 0;
+
 export const selectHasMedicines = (state: RootState): boolean =>
+  Object.values(selectMemberDataById(state)).some(hasMedicines);
+
+/** A user who joins a family saves no medicine, which is what otherwise opens the reminder set-up. */
+export const selectDoSharedMedicinesNeedSetup = (state: RootState): boolean =>
+  selectHasCompletedFirstSync(state) &&
+  !selectIsReminderSetupComplete(state) &&
   Object.values(selectMemberDataById(state)).some(
-    data => Object.keys(data.medicines).length > 0,
+    data =>
+      data.member.ownerUserId !== selectUserId(state) && hasMedicines(data),
   );

@@ -153,3 +153,30 @@ describe('a missed dose recorded at 12:00', () => {
     expect(listDoseStatuses(store)).toEqual(['missed', 'missed']);
   });
 });
+
+test('shows today’s due dose in place of a screen left open since yesterday', async () => {
+  const {setTime} = await openMorningSlot();
+  await pressControl('Taken all');
+
+  await setTime('2027-02-02T08:05Z');
+
+  expect(screen.getByRole('button', {name: 'Taken all'})).toBeOnTheScreen();
+});
+
+test('keeps a due dose on screen when the next one becomes due', async () => {
+  const {setTime} = await openMorningSlot({
+    mutations: createMedicineAt('08:00', '08:30'),
+  });
+
+  await setTime('2027-02-01T08:30Z');
+
+  expect(screen.getByRole('heading', {name: /^8:00/})).toBeOnTheScreen();
+});
+
+test('keeps a missed dose on screen that was opened while another was due', async () => {
+  await openMorningSlot({now: '2027-02-02T08:05Z'});
+
+  expect(
+    screen.getByRole('button', {name: 'I did take them'}),
+  ).toBeOnTheScreen();
+});

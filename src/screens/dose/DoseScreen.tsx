@@ -9,13 +9,21 @@ import type {ScreenProps} from '../../shared/navigation/routes';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
 import {spacing} from '../../shared/theme';
-import {Button, LightStatusBar, Row, Screen} from '../../shared/ui';
+import {
+  Button,
+  DoubleTapGuard,
+  layoutStyles,
+  LightStatusBar,
+  Row,
+  Screen,
+} from '../../shared/ui';
 import {AnswerArea} from '../../widgets/doses/AnswerArea';
 import {DoseCard} from '../../widgets/doses/DoseCard';
 import {DoseCardActions} from '../../widgets/doses/DoseCardActions';
 import {DoseFooter} from '../../widgets/doses/DoseFooter';
 import {DoseHeading} from '../../widgets/doses/DoseHeading';
 import {RemovedSlotCard} from '../../widgets/doses/RemovedSlotCard';
+import {useStaleSlotReplacement} from '../../widgets/doses/useStaleSlotReplacement';
 import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
 
 export const DoseScreen = ({
@@ -26,6 +34,7 @@ export const DoseScreen = ({
   const {memberId, ...slotTime} = route.params;
   const data = useAppSelector(state => selectMemberData(state, memberId));
   const now = useAppSelector(selectNow);
+  useStaleSlotReplacement(route.params);
   if (!data) {
     return <RemovedItemScreen />;
   }
@@ -35,40 +44,42 @@ export const DoseScreen = ({
   const slotProps = {member: data.member, slotTime, doses};
 
   return (
-    <Screen
-      background="gradient"
-      header={
-        <Row style={styles.header}>
-          <Button
-            variant="inverseText"
-            size="compact"
-            icon={X}
-            label={t('common:actions.close')}
-            onPress={navigation.goBack}
-          />
-        </Row>
-      }
-      footer={
-        doses.length > 0 && (
-          <AnswerArea isAnswered={isAnswered}>
-            <DoseFooter {...slotProps} onClose={navigation.goBack} />
-          </AnswerArea>
-        )
-      }
-    >
-      <LightStatusBar />
-      <AnswerArea isAnswered={isAnswered}>
-        <DoseHeading {...slotProps} />
-      </AnswerArea>
-      {doses.map(dose => (
-        <DoseCard key={dose.key} data={data} dose={dose}>
-          {doses.length > 1 && (
-            <DoseCardActions member={data.member} dose={dose} />
-          )}
-        </DoseCard>
-      ))}
-      {doses.length === 0 && <RemovedSlotCard memberId={memberId} />}
-    </Screen>
+    <DoubleTapGuard style={layoutStyles.fill}>
+      <Screen
+        background="gradient"
+        header={
+          <Row style={styles.header}>
+            <Button
+              variant="inverseText"
+              size="compact"
+              icon={X}
+              label={t('common:actions.close')}
+              onPress={navigation.goBack}
+            />
+          </Row>
+        }
+        footer={
+          doses.length > 0 && (
+            <AnswerArea isAnswered={isAnswered}>
+              <DoseFooter {...slotProps} onClose={navigation.goBack} />
+            </AnswerArea>
+          )
+        }
+      >
+        <LightStatusBar />
+        <AnswerArea isAnswered={isAnswered}>
+          <DoseHeading {...slotProps} />
+        </AnswerArea>
+        {doses.map(dose => (
+          <DoseCard key={dose.key} data={data} dose={dose}>
+            {doses.length > 1 && (
+              <DoseCardActions member={data.member} dose={dose} />
+            )}
+          </DoseCard>
+        ))}
+        {doses.length === 0 && <RemovedSlotCard memberId={memberId} />}
+      </Screen>
+    </DoubleTapGuard>
   );
 };
 

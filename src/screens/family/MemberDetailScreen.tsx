@@ -1,10 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectUserId} from '../../features/account/accountSlice';
 import {selectMemberData} from '../../features/entities/selectors';
-import {isDependentMember} from '../../features/family/memberLink';
 import {memberSelected} from '../../features/members/memberSettingsSlice';
 import type {ScreenProps} from '../../shared/navigation/routes';
 import {commitAction} from '../../shared/store/commitAction';
@@ -21,6 +18,7 @@ import {
   SectionTitle,
   useSaveAction,
 } from '../../shared/ui';
+import {DeleteMemberButton} from '../../widgets/family/DeleteMemberButton';
 import {MemberLabel} from '../../widgets/family/MemberLabel';
 import {PeerDeliveryBanner} from '../../widgets/family/PeerDeliveryBanner';
 import {SharingCard} from '../../widgets/family/SharingCard';
@@ -42,7 +40,6 @@ export const MemberDetailScreen = ({
   const dispatch = useAppDispatch();
   const {runSave} = useSaveAction();
   const {memberId} = route.params;
-  const userId = useAppSelector(selectUserId);
   const member = useAppSelector(
     state => selectMemberData(state, memberId)?.member,
   );
@@ -96,14 +93,7 @@ export const MemberDetailScreen = ({
           value={getTimeZoneCity(member.timeZone)}
         />
       </ListCard>
-      {isDependentMember(member, userId) && (
-        <Button
-          variant="danger"
-          icon={Trash}
-          label={t('deletion.title', {name: member.name})}
-          onPress={() => navigation.navigate('MemberDeletion', {memberId})}
-        />
-      )}
+      <DeleteMemberButton member={member} />
     </Screen>
   );
 };

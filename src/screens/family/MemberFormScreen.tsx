@@ -6,16 +6,11 @@ import {MemberForm} from '../../widgets/family/MemberForm';
 import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
 
 export const MemberFormScreen = ({
-  navigation,
   route,
 }: ScreenProps<'MemberForm'>): ReactNode => {
   const {memberId} = route.params;
   const data = useAppSelector(state =>
     memberId ? selectMemberData(state, memberId) : undefined,
   );
-  return memberId && !data ? (
-    <RemovedItemScreen />
-  ) : (
-    <MemberForm data={data} onSaved={navigation.goBack} />
-  );
+  return memberId && !data ? <RemovedItemScreen /> : <MemberForm data={data} />;
 };

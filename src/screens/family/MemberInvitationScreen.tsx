@@ -56,27 +56,16 @@ export const MemberInvitationScreen = ({
     <Screen
       header={<BackBar />}
       footer={
-        !isClaimed && (
+        !isClaimed &&
+        !creation.data && (
           <>
-            <FieldError
-              message={creation.errorMessage ?? cancellation.errorMessage}
+            <FieldError message={creation.errorMessage} />
+            <Button
+              icon={KeyRound}
+              label={t('invitation.create')}
+              isLoading={creation.isPending}
+              onPress={() => creation.mutate(memberId)}
             />
-            {!creation.data && (
-              <Button
-                icon={KeyRound}
-                label={t('invitation.create')}
-                isLoading={creation.isPending}
-                onPress={() => creation.mutate(memberId)}
-              />
-            )}
-            {invitation && (
-              <Button
-                variant="neutral"
-                label={t('invitation.cancel')}
-                isLoading={cancellation.isPending}
-                onPress={() => cancellation.mutate(invitation.id)}
-              />
-            )}
           </>
         )
       }
@@ -91,6 +80,16 @@ export const MemberInvitationScreen = ({
           color="sky"
           title={t('invitation.explanationTitle')}
           message={t('invitation.explanation')}
+        />
+      )}
+      <FieldError message={cancellation.errorMessage} />
+      {invitation && !isClaimed && (
+        <Button
+          variant="neutral"
+          size="compact"
+          label={t('invitation.cancel')}
+          isLoading={cancellation.isPending}
+          onPress={() => cancellation.mutate(invitation.id)}
         />
       )}
     </Screen>

@@ -2,9 +2,11 @@ import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {selectSelectedMemberData} from '../../features/members/selectors';
+import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
 import {colors, spacing} from '../../shared/theme';
-import {GradientFill, LightStatusBar} from '../../shared/ui';
+import {convertToLocalTime} from '../../shared/time';
+import {DoubleTapGuard, GradientFill, LightStatusBar} from '../../shared/ui';
 import {DuplicatedMedicinesBanner} from '../../widgets/family/DuplicatedMedicinesBanner';
 import {LinkRequestBanners} from '../../widgets/family/LinkRequestBanners';
 import {PeerDeliveryBanner} from '../../widgets/family/PeerDeliveryBanner';
@@ -23,21 +25,29 @@ import {BackupBanner} from '../../widgets/sync/BackupBanner';
 export const HomeScreen = (): ReactNode => {
   const insets = useSafeAreaInsets();
   const data = useAppSelector(selectSelectedMemberData);
+  const now = useAppSelector(selectNow);
   if (!data) {
     return null;
   }
+  // As the list's key, it scrolls back to the dose cards on a new day.
+  const today = convertToLocalTime(now, data.member.timeZone).localDate;
   return (
     <View style={styles.screen}>
       <LightStatusBar />
       <View style={{height: insets.top}}>
         <GradientFill direction="horizontal" />
       </View>
-      <ScrollView bounces={false}>
+      <ScrollView key={today} bounces={false}>
         <HomeHeader member={data.member} />
-        <View key={data.member.id} style={styles.content}>
+        <DoubleTapGuard
+          key={data.member.id}
+          restartsOnResize
+          style={styles.content}
+        >
           <LinkRequestBanners />
           <DuplicatedMedicinesBanner />
           <ScheduleConflictBanner data={data} />
+          <RecentChangeBanner data={data} />
           <HomeDoseCards
             data={data}
             banners={
@@ -49,12 +59,11 @@ export const HomeScreen = (): ReactNode => {
               </>
             }
           />
-          <RecentChangeBanner data={data} />
           <PeerDeliveryBanner member={data.member} />
           <AsNeededSection data={data} />
           <FirstRecordButton data={data} />
           <HomeTiles data={data} />
-        </View>
+        </DoubleTapGuard>
       </ScrollView>
     </View>
   );

@@ -8,7 +8,10 @@ import {
 } from '../../features/doses/medicineState';
 import {selectMemberData} from '../../features/entities/selectors';
 import {pauseMedicines} from '../../features/medicineChanges/changeMedicineMode';
-import {formatMedicineName} from '../../features/medicines/formatDose';
+import {
+  formatMedicineName,
+  joinNumbersToUnits,
+} from '../../features/medicines/formatDose';
 import type {ScreenProps} from '../../shared/navigation/routes';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
@@ -77,7 +80,9 @@ export const PauseMedicinesScreen = ({
               aria-checked={isSelected}
               icon={medicineGlyphs[version.form]}
               iconColor={medicine.color}
-              title={formatMedicineName(medicine.name, version.strength)}
+              title={joinNumbersToUnits(
+                formatMedicineName(medicine.name, version.strength),
+              )}
               subtitle={t(isSelected ? 'pauseAll.paused' : 'pauseAll.kept')}
               trailing={<SelectionMark isSelected={isSelected} />}
               onPress={() => setExcludedIds(xor(excludedIds, [medicine.id]))}

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,10 +10,11 @@ import {
   BackBar,
   Banner,
   Button,
-  EmptyState,
+  Card,
   FieldError,
   Screen,
   ScreenTitle,
+  Text,
 } from '../../shared/ui';
 import {useCodeRequest} from '../../widgets/account/useCodeRequest';
 
@@ -46,13 +47,10 @@ export const DeleteAccountScreen = ({
         </>
       }
     >
-      <ScreenTitle
-        title={t('deleteAccount.title')}
-        subtitle={t('deleteAccount.codeHint', {destination})}
-      />
-      <EmptyState
-        icon={Trash}
-        color="rose"
+      <ScreenTitle title={t('deleteAccount.title')} />
+      <Banner
+        tone="danger"
+        icon={TriangleAlert}
         title={t('deleteAccount.warningTitle')}
         message={t('deleteAccount.warningMessage')}
       />
@@ -64,6 +62,9 @@ export const DeleteAccountScreen = ({
           message={t('deleteAccount.linkedMessage')}
         />
       )}
+      <Card>
+        <Text>{t('deleteAccount.codeHint', {destination})}</Text>
+      </Card>
     </Screen>
   );
 };

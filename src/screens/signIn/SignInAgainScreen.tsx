@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectUser} from '../../features/account/accountSlice';
 import type {ScreenProps} from '../../shared/navigation/routes';
@@ -12,6 +12,7 @@ import {
   FieldError,
   ListCard,
   ListRow,
+  RadioRow,
   Screen,
 } from '../../shared/ui';
 import {CHANNELS, channelIcons} from '../../widgets/account/channels';
@@ -22,7 +23,12 @@ export const SignInAgainScreen = ({
 }: ScreenProps<'SignInAgain'>): ReactNode => {
   const {t} = useTranslation(['account', 'common']);
   const user = useAppSelector(selectUser);
-  const {sendCode, errorMessage} = useCodeRequest(contact =>
+  const contacts = CHANNELS.flatMap(channel => {
+    const destination = user?.[channel];
+    return destination ? [{channel, destination}] : [];
+  });
+  const [selectedContact, setSelectedContact] = useState(contacts[0]);
+  const {sendCode, isSending, errorMessage} = useCodeRequest(contact =>
     navigation.navigate('SignInCode', contact),
   );
 
@@ -32,8 +38,17 @@ export const SignInAgainScreen = ({
       footer={
         <>
           <FieldError message={errorMessage} />
+          {selectedContact && (
+            <Button
+              icon={channelIcons[selectedContact.channel]}
+              label={t('contact.send')}
+              isLoading={isSending}
+              onPress={() => sendCode(selectedContact)}
+            />
+          )}
           <Button
             variant="neutral"
+            size="compact"
             label={t('common:actions.notNow')}
             onPress={navigation.goBack}
           />
@@ -47,25 +62,26 @@ export const SignInAgainScreen = ({
         message={t('signInAgain.message')}
       />
       <ListCard>
-        {CHANNELS.map(channel => {
-          const destination = user?.[channel];
-          return destination ? (
-            <ListRow
-              key={channel}
-              icon={channelIcons[channel]}
-              title={t(`signInAgain.${channel}`)}
-              subtitle={destination}
-              onPress={() => sendCode({channel, destination})}
-            />
-          ) : null;
-        })}
-        <ListRow
-          icon={Pencil}
-          title={t('signInAgain.otherEmail')}
-          onPress={() =>
-            navigation.navigate('SignInContact', {channel: 'email'})
-          }
-        />
+        {contacts.map(contact => (
+          <RadioRow
+            key={contact.channel}
+            title={t(`signInAgain.${contact.channel}`)}
+            subtitle={contact.destination}
+            isSelected={contact.channel === selectedContact?.channel}
+            onPress={() => setSelectedContact(contact)}
+          />
+        ))}
+      </ListCard>
+      <ListCard>
+        {contacts.map(({channel}) => (
+          <ListRow
+            key={channel}
+            icon={Pencil}
+            iconColor="violet"
+            title={t(`signInAgain.changed.${channel}`)}
+            onPress={() => navigation.navigate('SignInContact', {channel})}
+          />
+        ))}
       </ListCard>
     </Screen>
   );

@@ -163,7 +163,7 @@ describe('an expired session', () => {
     stubApiRoutes(services, {...CODE_SENT, ...createVerifyRoute()});
     await expireSession(store);
 
-    await pressControl(/^Send a code by e-mail/);
+    await pressControl('Send my code');
     await enterText('6-digit code', '123456');
 
     expect(await screen.findByRole('tab', {name: 'Home'})).toBeOnTheScreen();
@@ -177,7 +177,7 @@ describe('an expired session', () => {
     });
     await expireSession(store);
 
-    await pressControl(/^Send a code by e-mail/);
+    await pressControl('Send my code');
     await enterText('6-digit code', '123456');
 
     await screen.findByText(/That is not the account/);

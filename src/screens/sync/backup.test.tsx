@@ -69,7 +69,7 @@ test('Home leads to the sign-in screen when the session has expired', async () =
   await store.dispatch(commitAction(sessionExpired()));
   await renderStore(store);
 
-  await pressControl('Sign in again');
+  await pressControl('Backup has stopped. Sign in again');
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('SignInAgain');
 });
@@ -77,7 +77,7 @@ test('Home leads to the sign-in screen when the session has expired', async () =
 test('a rejected record shows the reason beside what was entered', async () => {
   await renderUnsentRecord(createPushHandler('limit_exceeded'));
 
-  await pressControl('See why');
+  await pressControl(/See why$/);
 
   expect(
     screen.getByText('Your backup has no room for this.'),
@@ -89,7 +89,7 @@ test('"Try again" sends a rejected record', async () => {
   const {acceptPushes} = await renderUnsentRecord(
     createPushHandler('limit_exceeded'),
   );
-  await pressControl('See why');
+  await pressControl(/See why$/);
   acceptPushes();
 
   await pressControl('Try again: Diabetes review');
@@ -99,7 +99,7 @@ test('"Try again" sends a rejected record', async () => {
 
 test('"Discard" removes a rejected record after a confirmation', async () => {
   const {store} = await renderUnsentRecord(createPushHandler('invalid'));
-  await pressControl('See why');
+  await pressControl(/See why$/);
 
   await pressControl('Discard: Diabetes review');
   await pressControl('Yes, discard it');

@@ -26,4 +26,5 @@ export const sizes = {
 
 export const shadows = {
   raised: '0 8px 24px rgba(29, 26, 73, 0.12)',
+  aboveContent: '0 -14px 16px -10px rgba(29, 26, 73, 0.45)',
 } as const;

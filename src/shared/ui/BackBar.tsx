@@ -14,7 +14,7 @@ export const BackBar = ({onBack, children}: BackBarProps): ReactNode => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row justify="space-between" style={styles.bar}>
+    <Row wraps justify="space-between" style={styles.bar}>
       <Button
         variant="text"
         size="compact"

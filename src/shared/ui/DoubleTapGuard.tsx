@@ -1,5 +1,5 @@
-import type {Key, ReactNode} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import Animated, {type CSSAnimationProperties} from 'react-native-reanimated';
 
 const COVERING_ANIMATION: CSSAnimationProperties = {
@@ -7,26 +7,37 @@ const COVERING_ANIMATION: CSSAnimationProperties = {
   animationDuration: '500ms',
 };
 
-type DoubleTapGuardProps = ViewProps & {resetKey?: Key};
+type DoubleTapGuardProps = PropsWithChildren<{
+  /** For content in which a banner that appears or disappears moves the other controls. */
+  restartsOnResize?: boolean;
+  style?: StyleProp<ViewStyle>;
+}>;
 
-/**
- * Absorbs taps briefly after it mounts or `resetKey` changes, so that the second tap of a double
- * tap cannot land on a control that has just appeared.
- */
+/** Absorbs taps briefly, so that a double tap cannot press a control that has just appeared. */
 export const DoubleTapGuard = ({
-  resetKey,
+  restartsOnResize,
+  style,
   children,
-  ...viewProps
-}: DoubleTapGuardProps): ReactNode => (
-  <View {...viewProps}>
-    {children}
-    <Animated.View
-      key={resetKey}
-      collapsable={false}
-      style={[styles.cover, COVERING_ANIMATION]}
-    />
-  </View>
-);
+}: DoubleTapGuardProps): ReactNode => {
+  const [height, setHeight] = useState(0);
+  return (
+    <View
+      onLayout={
+        restartsOnResize
+          ? ({nativeEvent}) => setHeight(nativeEvent.layout.height)
+          : undefined
+      }
+      style={style}
+    >
+      {children}
+      <Animated.View
+        key={height}
+        collapsable={false}
+        style={[styles.cover, COVERING_ANIMATION]}
+      />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   cover: {position: 'absolute', top: 0, left: 0, right: 0, height: 0},

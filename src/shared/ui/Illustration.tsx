@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
 import {colors, iconColors, type IconColorName} from '../theme';
 import type {IconComponent} from './Icon';
@@ -9,12 +9,16 @@ export type IllustrationProps = {icon: IconComponent; color: IconColorName};
 
 const WIDTH = 220;
 const HEIGHT = 150;
+// In a shorter window, a full-size picture pushes an empty state's button out of view.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+const REDUCED_SCALE = 0.6;
 
 /** A subject's icon among a document, a capsule and a tablet. */
 export const Illustration = ({icon, color}: IllustrationProps): ReactNode => {
   const {start, end} = iconColors[color];
+  const isReduced = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, isReduced && styles.reduced]}>
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
         <Path
           d="M44 46C62 10 120 0 160 18s52 66 24 98-104 36-132 8S30 74 44 46Z"
@@ -81,6 +85,11 @@ export const Illustration = ({icon, color}: IllustrationProps): ReactNode => {
 
 const styles = StyleSheet.create({
   frame: {width: WIDTH, height: HEIGHT, alignSelf: 'center'},
+  reduced: {
+    marginVertical: (-HEIGHT * (1 - REDUCED_SCALE)) / 2,
+    transform: [{scale: REDUCED_SCALE}],
+    pointerEvents: 'none',
+  },
   tile: {
     position: 'absolute',
     left: 60,

@@ -1,15 +1,19 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {
   useContext,
+  useRef,
   type PropsWithChildren,
   type ReactNode,
-  type Ref,
+  type RefObject,
 } from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, spacing} from '../theme';
+import {colors, shadows, spacing} from '../theme';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {GradientFill} from './GradientFill';
 import {layoutStyles} from './layoutStyles';
+import {useScrollOverflow} from './useScrollOverflow';
+import {useScrollToFocusedInput} from './useScrollToFocusedInput';
 
 type ScreenProps = PropsWithChildren<{
   /** Stays above the scrolling content. */
@@ -20,7 +24,7 @@ type ScreenProps = PropsWithChildren<{
   background?: 'plain' | 'gradient';
   /** False for a child that scrolls and pads itself, such as a FlashList. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }>;
 
 export const Screen = ({
@@ -31,6 +35,10 @@ export const Screen = ({
   scrollRef,
   children,
 }: ScreenProps): ReactNode => {
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  useScrollToFocusedInput(scrollViewRef);
+  const {hasContentBelow, ...scrollHandlers} = useScrollOverflow();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
@@ -44,16 +52,25 @@ export const Screen = ({
         {header}
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
+            persistentScrollbar
+            scrollEventThrottle={16}
             contentContainerStyle={styles.content}
+            {...scrollHandlers}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={layoutStyles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <DoubleTapGuard
+            style={[styles.footer, hasContentBelow && styles.raised]}
+          >
+            {footer}
+          </DoubleTapGuard>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -73,4 +90,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.gap,
   },
+  raised: {boxShadow: shadows.aboveContent},
 });

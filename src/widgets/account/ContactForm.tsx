@@ -16,12 +16,15 @@ const INPUT_MODES = {email: 'email', phone: 'tel'} as const;
 
 type ContactFormProps = {
   channel: Contact['channel'];
+  /** Shown below the title. */
+  note?: string;
   onCodeSent: (contact: Contact) => void;
 };
 
 /** The server validates and normalises the contact, so its rules exist once. */
 export const ContactForm = ({
   channel,
+  note,
   onCodeSent,
 }: ContactFormProps): ReactNode => {
   const {t} = useTranslation('account');
@@ -41,7 +44,7 @@ export const ContactForm = ({
         />
       }
     >
-      <ScreenTitle title={t(`contact.${channel}.title`)} />
+      <ScreenTitle title={t(`contact.${channel}.title`)} subtitle={note} />
       <Card>
         <TextField
           autoFocus

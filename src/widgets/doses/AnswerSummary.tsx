@@ -10,12 +10,18 @@ import type {Dose} from '../../features/doses/dose';
 import {colors, radii, sizes, spacing, tones} from '../../shared/theme';
 import {Icon, Row, Text} from '../../shared/ui';
 
-type AnswerSummaryProps = {doses: Dose[]; detail?: string | null};
+type AnswerSummaryProps = {
+  doses: Dose[];
+  detail?: string | null;
+  /** Gives it a background of its own, for use outside a card. */
+  isPanel?: boolean;
+};
 
 /** Replaces the buttons of an answered slot. It is no control, so a second tap does nothing. */
 export const AnswerSummary = ({
   doses,
   detail,
+  isPanel,
 }: AnswerSummaryProps): ReactNode => {
   const {t} = useTranslation('doses');
   const count = doses.length;
@@ -31,40 +37,47 @@ export const AnswerSummary = ({
     <Row
       accessible
       aria-live="polite"
-      justify="center"
-      style={[styles.panel, {backgroundColor: colors[background]}]}
+      style={[
+        styles.summary,
+        isPanel && [styles.panel, {backgroundColor: colors[background]}],
+      ]}
     >
       <Animated.View
         entering={ZoomIn.duration(200)}
-        style={[styles.mark, {backgroundColor: colors[foreground]}]}
+        style={!isPanel && [styles.halo, {backgroundColor: colors[background]}]}
       >
-        <Icon
-          icon={takenCount > 0 ? Check : Minus}
-          color="textOnGradient"
-          size={32}
-          strokeWidth={3}
-        />
+        <View style={[styles.mark, {backgroundColor: colors[foreground]}]}>
+          <Icon
+            icon={takenCount > 0 ? Check : Minus}
+            color="textOnGradient"
+            size={36}
+            strokeWidth={3}
+          />
+        </View>
       </Animated.View>
       <View style={styles.text}>
         <Text variant="heading" color={foreground}>
           {title}
         </Text>
-        {detail ? <Text color={foreground}>{detail}</Text> : null}
+        {detail ? <Text color="textSecondary">{detail}</Text> : null}
       </View>
     </Row>
   );
 };
 
+const MARK_SIZE = 60;
+
 const styles = StyleSheet.create({
+  summary: {flexGrow: 1, minHeight: sizes.heroButton},
   panel: {
-    flexGrow: 1,
-    minHeight: sizes.heroButton,
-    padding: spacing.gap,
+    justifyContent: 'center',
+    padding: spacing.small,
     borderRadius: radii.card,
   },
+  halo: {padding: spacing.gap, borderRadius: MARK_SIZE},
   mark: {
-    width: sizes.iconTile,
-    height: sizes.iconTile,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -17,7 +17,6 @@ import {
   formatQuantityInput,
   parseQuantity,
 } from '../../features/medicines/quantity';
-import {useAppDispatch} from '../../shared/store/hooks';
 import {addDays} from '../../shared/time';
 import {Card, SectionTitle} from '../../shared/ui';
 import {QuantityField} from '../medicines/QuantityField';
@@ -38,7 +37,6 @@ export const AsNeededDoseForm = ({
   version,
 }: AsNeededDoseFormProps): ReactNode => {
   const {t} = useTranslation('doses');
-  const dispatch = useAppDispatch();
   const {member} = data;
   const {timeZone} = member;
   const {asNeededDoseQty, doseUnit} = version;
@@ -54,19 +52,17 @@ export const AsNeededDoseForm = ({
   const quantity = useController({control: form.control, name: 'quantity'});
   const takenTime = useController({control: form.control, name: 'takenTime'});
 
-  const saveDose = (values: AsNeededDoseValues) => {
+  const createSaveThunk = (values: AsNeededDoseValues) => {
     const doseQty = parseQuantity(values.quantity);
     if (doseQty === null) {
       throw new Error('quantity passed validation but does not parse');
     }
-    return dispatch(
-      recordAsNeededDose({
-        memberId: member.id,
-        medicineId: medicine.id,
-        doseQty,
-        takenAt: getCustomTakenAt(values.takenTime, timeZone),
-      }),
-    );
+    return recordAsNeededDose({
+      memberId: member.id,
+      medicineId: medicine.id,
+      doseQty,
+      takenAt: getCustomTakenAt(values.takenTime, timeZone),
+    });
   };
 
   return (
@@ -75,7 +71,7 @@ export const AsNeededDoseForm = ({
       member={member}
       form={form}
       timeError={takenTime.fieldState.error?.message}
-      onSave={saveDose}
+      createSaveThunk={createSaveThunk}
     >
       <Card>
         <AsNeededLabel medicine={medicine} version={version} />

@@ -32,7 +32,7 @@ export const DoseFooter = ({
   if (!doses.some(isUnanswered)) {
     return (
       <>
-        <AnswerSummary doses={doses} />
+        <AnswerSummary isPanel doses={doses} />
         <Button
           variant="outline"
           label={t('common:actions.done')}

@@ -27,7 +27,7 @@ export const DoseHeading = ({
 }: DoseHeadingProps): ReactNode => {
   const {t} = useTranslation('doses');
   const {formatTime} = useDateTimeFormatter();
-  const {isOwn} = useMemberLabels(member);
+  const {isOwn, label} = useMemberLabels(member);
   const {now, today, getZoneNote, describeDate} = useMemberTime(member);
   const {localDate, timeOfDay} = slotTime;
   const zoneNote = getZoneNote(slotTime);
@@ -56,7 +56,7 @@ export const DoseHeading = ({
       >
         {t(isOwn ? 'dose.ownTitle' : 'dose.memberTitle', {
           count: doses.length,
-          name: member.name,
+          name: label,
           period: t(`dose.period.${getDayPeriod(timeOfDay)}`),
         })}
       </Text>

@@ -11,7 +11,6 @@ import {
   type LateDoseValues,
 } from '../../features/doses/takenTime';
 import type {Member} from '../../shared/api/types';
-import {useAppDispatch} from '../../shared/store/hooks';
 import {addDays, convertToInstant, type LocalTime} from '../../shared/time';
 import {Card} from '../../shared/ui';
 import {DoseLabel} from './DoseLabel';
@@ -29,7 +28,6 @@ export const LateDoseForm = ({
   doses,
 }: LateDoseFormProps): ReactNode => {
   const {t} = useTranslation('doses');
-  const dispatch = useAppDispatch();
   const {now} = useMemberTime(member);
   const {timeZone} = member;
   const {localDate, timeOfDay} = slotTime;
@@ -43,17 +41,15 @@ export const LateDoseForm = ({
     name: 'takenTime',
   });
 
-  const saveDoses = ({takenTime}: LateDoseValues) =>
-    dispatch(
-      answerDoses(buildSlotId(member.id, slotTime), {
-        status: 'taken',
-        doseKeys: doses.map(dose => dose.key),
-        takenAt:
-          takenTime.choice === 'scheduled'
-            ? convertToInstant(localDate, timeOfDay, timeZone)
-            : getCustomTakenAt(takenTime, timeZone),
-      }),
-    );
+  const createSaveThunk = ({takenTime}: LateDoseValues) =>
+    answerDoses(buildSlotId(member.id, slotTime), {
+      status: 'taken',
+      doseKeys: doses.map(dose => dose.key),
+      takenAt:
+        takenTime.choice === 'scheduled'
+          ? convertToInstant(localDate, timeOfDay, timeZone)
+          : getCustomTakenAt(takenTime, timeZone),
+    });
 
   return (
     <TakenDoseForm
@@ -61,7 +57,7 @@ export const LateDoseForm = ({
       member={member}
       form={form}
       timeError={fieldState.error?.message}
-      onSave={saveDoses}
+      createSaveThunk={createSaveThunk}
     >
       <TakenTimeField
         member={member}

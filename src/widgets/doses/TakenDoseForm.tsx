@@ -1,6 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {
   useFormState,
   type FieldValues,
@@ -8,15 +7,14 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Member} from '../../shared/api/types';
+import type {AppThunk} from '../../shared/store/types';
 import {
   BackBar,
   Button,
   FieldError,
   Screen,
   ScreenTitle,
-  useLeaveConfirmation,
-  useSaveAction,
-  useToast,
+  useSaveAndGoBack,
 } from '../../shared/ui';
 import {useMemberLabels} from '../members/useMemberLabels';
 
@@ -26,7 +24,7 @@ type TakenDoseFormProps<Values extends FieldValues> = PropsWithChildren<{
   form: UseFormReturn<Values>;
   /** Shown above Save, since the date and the time can be scrolled out of view. */
   timeError: string | undefined;
-  onSave: (values: Values) => Promise<void>;
+  createSaveThunk: (values: Values) => AppThunk;
 }>;
 
 /** The frame of a form that records a dose with the time it was taken. It saves once, then closes. */
@@ -35,26 +33,16 @@ export const TakenDoseForm = <Values extends FieldValues>({
   member,
   form,
   timeError,
-  onSave,
+  createSaveThunk,
   children,
 }: TakenDoseFormProps<Values>): ReactNode => {
   const {t} = useTranslation('doses');
-  const navigation = useNavigation();
-  const showToast = useToast();
   const {forLabel, saveLabel} = useMemberLabels(member);
   const {isDirty} = useFormState({control: form.control});
-  const {allowLeaving} = useLeaveConfirmation(isDirty);
-  const {runSave, isSaving} = useSaveAction();
-  // The screen still receives taps during its closing transition.
-  const [isSaved, setIsSaved] = useState(false);
-
-  const submitForm = form.handleSubmit(async values => {
-    await onSave(values);
-    setIsSaved(true);
-    showToast({tone: 'success', message: t('takenTime.saved')});
-    allowLeaving();
-    navigation.goBack();
-  });
+  const {saveAndGoBack, isSaving} = useSaveAndGoBack(isDirty);
+  const submitForm = form.handleSubmit(values =>
+    saveAndGoBack(createSaveThunk(values), t('takenTime.saved')),
+  );
 
   return (
     <Screen
@@ -66,8 +54,7 @@ export const TakenDoseForm = <Values extends FieldValues>({
             icon={Check}
             label={saveLabel}
             isLoading={isSaving}
-            isDisabled={isSaved}
-            onPress={() => runSave(submitForm)}
+            onPress={submitForm}
           />
         </>
       }

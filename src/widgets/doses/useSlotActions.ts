@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 import {answerDoses, type Answer} from '../../features/doses/answerDoses';
 import {isUnanswered, type Dose} from '../../features/doses/dose';
 import {buildSlotId, isEarlyAnswer} from '../../features/doses/slots';
@@ -49,6 +50,8 @@ export const useSlotActions = (
         }));
       if (isConfirmed) {
         await dispatch(answerDoses(slotId, {status, doseKeys}));
+        // The pressed button unmounts, and iOS has no live regions.
+        AccessibilityInfo.announceForAccessibility(t(`status.${status}`));
       }
     });
 

@@ -5,7 +5,10 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectUserId} from '../../features/account/accountSlice';
-import {describeRelation, findLinkPeer} from '../../features/family/memberLink';
+import {
+  findLinkPeer,
+  selectRelationLabel,
+} from '../../features/family/memberLink';
 import type {Member} from '../../shared/api/types';
 import {useAppSelector} from '../../shared/store/hooks';
 import {Badge, Card, Icon, Row, Touchable} from '../../shared/ui';
@@ -16,11 +19,11 @@ type MemberCardProps = {member: Member};
 export const MemberCard = ({member}: MemberCardProps): ReactNode => {
   const {t} = useTranslation('family');
   const navigation = useNavigation();
-  const userId = useAppSelector(selectUserId);
-  const peer = findLinkPeer(member, userId);
+  const relation = useAppSelector(state => selectRelationLabel(state, member));
+  const peer = findLinkPeer(member, useAppSelector(selectUserId));
   return (
     <Touchable
-      label={`${member.name}, ${describeRelation(member, userId)}`}
+      label={`${member.name}, ${relation}`}
       onPress={() => navigation.navigate('MemberDetail', {memberId: member.id})}
     >
       <Card>

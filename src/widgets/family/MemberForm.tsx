@@ -1,9 +1,8 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import Check from 'lucide-react-native/icons/check';
-import {useRef, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {ScrollView} from 'react-native';
 import {selectUserId} from '../../features/account/accountSlice';
 import type {MemberData} from '../../features/entities/memberData';
 import {
@@ -16,20 +15,20 @@ import {
 import {isDependentMember} from '../../features/family/memberLink';
 import {addMember} from '../../features/members/addMember';
 import {selectDeviceTimeZone, selectNow} from '../../shared/store/deviceSlice';
-import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
+import {useAppSelector} from '../../shared/store/hooks';
 import {
   BackBar,
   Button,
   Card,
   Field,
+  FieldError,
   FormTextField,
   ListCard,
   PresetChips,
   Screen,
   ScreenTitle,
   SectionTitle,
-  useLeaveConfirmation,
-  useSaveAction,
+  useSaveAndGoBack,
 } from '../../shared/ui';
 import {TimeZoneOption} from '../reminders/TimeZoneOption';
 import {TimeZoneField} from './TimeZoneField';
@@ -37,16 +36,13 @@ import {TimeZoneField} from './TimeZoneField';
 const RELATIONS = ['parent', 'spouse', 'child', 'other'] as const;
 
 /** Without `data`, the form adds a member. */
-type MemberFormProps = {data?: MemberData; onSaved: () => void};
+type MemberFormProps = {data?: MemberData};
 
-export const MemberForm = ({data, onSaved}: MemberFormProps): ReactNode => {
+export const MemberForm = ({data}: MemberFormProps): ReactNode => {
   const {t} = useTranslation(['family', 'common']);
-  const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
   const currentYear = new Date(useAppSelector(selectNow)).getUTCFullYear();
   const [initialMember] = useState(data?.member);
-  const scrollRef = useRef<ScrollView>(null);
-  const {runSave} = useSaveAction();
 
   const {control, formState, handleSubmit} = useForm<MemberFormValues>({
     resolver: yupResolver(createMemberSchema(currentYear)),
@@ -57,32 +53,31 @@ export const MemberForm = ({data, onSaved}: MemberFormProps): ReactNode => {
   });
   const relation = useController({control, name: 'relation'});
   const {field: timeZone} = useController({control, name: 'timeZone'});
-  const {allowLeaving} = useLeaveConfirmation(formState.isDirty);
+  const {saveAndGoBack, isSaving} = useSaveAndGoBack(formState.isDirty);
 
-  const saveMember = handleSubmit(
-    values =>
-      runSave(async () => {
-        const profile = convertToProfile(values);
-        await (initialMember
-          ? dispatch(updateMember(initialMember, profile))
-          : dispatch(addMember(profile)));
-        allowLeaving();
-        onSaved();
-      }),
-    // An invalid text field scrolls into view by taking the focus; the relation chips cannot.
-    errors => errors.relation && scrollRef.current?.scrollTo({y: 0}),
-  );
+  const saveMember = handleSubmit(values => {
+    const profile = convertToProfile(values);
+    return initialMember
+      ? saveAndGoBack(updateMember(initialMember, profile), t('form.saved'))
+      : saveAndGoBack(
+          addMember(profile),
+          t('form.added', {name: profile.name}),
+        );
+  });
 
   return (
     <Screen
-      scrollRef={scrollRef}
       header={<BackBar />}
       footer={
-        <Button
-          icon={Check}
-          label={t('common:actions.save')}
-          onPress={saveMember}
-        />
+        <>
+          <FieldError message={relation.fieldState.error?.message} />
+          <Button
+            icon={Check}
+            label={t('common:actions.save')}
+            isLoading={isSaving}
+            onPress={saveMember}
+          />
+        </>
       }
     >
       <ScreenTitle
@@ -97,10 +92,7 @@ export const MemberForm = ({data, onSaved}: MemberFormProps): ReactNode => {
           autoCapitalize="words"
         />
         {(!initialMember || isDependentMember(initialMember, userId)) && (
-          <Field
-            label={t('fields.relation')}
-            error={relation.fieldState.error?.message}
-          >
+          <Field label={t('fields.relation')}>
             <PresetChips
               presets={RELATIONS.map(value => ({
                 value,
@@ -112,6 +104,20 @@ export const MemberForm = ({data, onSaved}: MemberFormProps): ReactNode => {
           </Field>
         )}
       </Card>
+      <ListCard>
+        <TimeZoneField value={timeZone.value} onChange={timeZone.onChange} />
+      </ListCard>
+      {data &&
+        timeZone.value !== data.member.timeZone &&
+        [timeZone.value, data.member.timeZone].map(option => (
+          <TimeZoneOption
+            key={option}
+            data={data}
+            timeZone={option}
+            isSelected={option === timeZone.value}
+            onPress={() => timeZone.onChange(option)}
+          />
+        ))}
       <SectionTitle title={t('form.optional')} />
       <Card>
         <FormTextField
@@ -140,21 +146,6 @@ export const MemberForm = ({data, onSaved}: MemberFormProps): ReactNode => {
           hint={t('form.emergencyContactHint')}
         />
       </Card>
-      <SectionTitle title={t('fields.timeZone')} />
-      <ListCard>
-        <TimeZoneField value={timeZone.value} onChange={timeZone.onChange} />
-      </ListCard>
-      {data &&
-        timeZone.value !== data.member.timeZone &&
-        [timeZone.value, data.member.timeZone].map(option => (
-          <TimeZoneOption
-            key={option}
-            data={data}
-            timeZone={option}
-            isSelected={option === timeZone.value}
-            onPress={() => timeZone.onChange(option)}
-          />
-        ))}
     </Screen>
   );
 };

@@ -1,7 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {selectUserId} from '../../features/account/accountSlice';
-import {describeRelation} from '../../features/family/memberLink';
+import {selectRelationLabel} from '../../features/family/memberLink';
 import type {Member} from '../../shared/api/types';
 import {useAppSelector} from '../../shared/store/hooks';
 import {iconColors, radii, sizes, type IconColorName} from '../../shared/theme';
@@ -22,7 +21,7 @@ export const MemberLabel = ({
   member,
   children,
 }: MemberLabelProps): ReactNode => {
-  const userId = useAppSelector(selectUserId);
+  const relation = useAppSelector(state => selectRelationLabel(state, member));
   const color = iconColors[RELATION_COLORS[member.relation]];
   const [initial] = member.name;
   return (
@@ -35,7 +34,7 @@ export const MemberLabel = ({
       </View>
       <View style={layoutStyles.fill}>
         <Text variant="itemTitle">{member.name}</Text>
-        <Text color="textSecondary">{describeRelation(member, userId)}</Text>
+        <Text color="textSecondary">{relation}</Text>
       </View>
       {children}
     </Row>

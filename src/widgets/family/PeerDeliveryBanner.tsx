@@ -1,11 +1,13 @@
 import {compact} from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectUserId} from '../../features/account/accountSlice';
 import {
   findLinkPeer,
+  isDependentMember,
   selectHasPeerReceivedChanges,
 } from '../../features/family/memberLink';
 import type {Member} from '../../shared/api/types';
@@ -21,12 +23,24 @@ export const PeerDeliveryBanner = ({
 }: PeerDeliveryBannerProps): ReactNode => {
   const {t} = useTranslation('family');
   const {formatInstant} = useDeviceTimeFormatter();
-  const peer = findLinkPeer(member, useAppSelector(selectUserId));
+  const userId = useAppSelector(selectUserId);
+  const peer = findLinkPeer(member, userId);
   const isDelivered = useAppSelector(state =>
     selectHasPeerReceivedChanges(state, member),
   );
   if (!peer) {
-    return null;
+    // The other side can unlink, and a caregiver must not go on believing that edits arrive.
+    return (
+      member.linkStatus === 'unlinked' &&
+      isDependentMember(member, userId) && (
+        <Banner
+          tone="neutral"
+          icon={Unlink}
+          title={t('unlinked')}
+          message={t('delivery.unlinkedHint')}
+        />
+      )
+    );
   }
   const {name} = peer;
   const syncedAt = member.link?.peerSyncedAt;

@@ -1,11 +1,14 @@
 import type {ReactNode} from 'react';
 import {isSlotDue} from '../../features/doses/getHomeAgenda';
 import type {MemberData} from '../../features/entities/memberData';
+import {selectMembers} from '../../features/members/selectors';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector} from '../../shared/store/hooks';
 import {buildLocalDateTime} from '../../shared/time';
+import {CompactBannersContext} from '../../shared/ui';
 import {FirstMedicineCard} from '../doses/FirstMedicineCard';
 import {DayCompleteCard} from './DayCompleteCard';
+import {DueMemberBanner} from './DueMemberBanner';
 import {NextSlotText} from './NextSlotText';
 import {SlotCard} from './SlotCard';
 import {TodayStrip} from './TodayStrip';
@@ -13,7 +16,7 @@ import {useHomeAgenda} from './useHomeAgenda';
 
 type HomeDoseCardsProps = {
   data: MemberData;
-  /** Shown first, unless a due or missed dose needs an answer. */
+  /** Shown first, and compact while a due or missed dose needs an answer. */
   banners: ReactNode;
 };
 
@@ -24,16 +27,20 @@ export const HomeDoseCards = ({
   const now = useAppSelector(selectNow);
   const {member} = data;
   const {cardSlots, todaySlots, nextSlot} = useHomeAgenda(data);
+  const otherMemberBanners = useAppSelector(selectMembers)
+    .filter(({id}) => id !== member.id)
+    .map(other => <DueMemberBanner key={other.id} member={other} />);
 
   if (Object.keys(data.medicines).length === 0) {
     return (
       <>
         {banners}
+        {otherMemberBanners}
         <FirstMedicineCard member={member} />
       </>
     );
   }
-  const areCardsFirst = cardSlots.some(slot => slot.scheduledAt <= now);
+  const hasStartedSlot = cardSlots.some(slot => slot.scheduledAt <= now);
   // The overview names what comes next, so it follows the last due slot.
   const overviewSlot =
     cardSlots.filter(slot => isSlotDue(slot, now)).at(-1) ?? cardSlots[0];
@@ -53,7 +60,10 @@ export const HomeDoseCards = ({
   );
   return (
     <>
-      {!areCardsFirst && banners}
+      <CompactBannersContext value={hasStartedSlot}>
+        {banners}
+      </CompactBannersContext>
+      {!hasStartedSlot && otherMemberBanners}
       {cardSlots.length === 0 && (
         <DayCompleteCard todaySlots={todaySlots}>{overview}</DayCompleteCard>
       )}
@@ -62,7 +72,7 @@ export const HomeDoseCards = ({
           {slot === overviewSlot && overview}
         </SlotCard>
       ))}
-      {areCardsFirst && banners}
+      {hasStartedSlot && otherMemberBanners}
     </>
   );
 };

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Member} from '../../shared/api/types';
 import {selectDeviceTimeZone} from '../../shared/store/deviceSlice';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
-import {colors, radii, spacing} from '../../shared/theme';
+import {colors, radii, spacing, useIsNarrow} from '../../shared/theme';
 import {
   convertToLocalTime,
   getDayPeriod,
@@ -21,7 +21,6 @@ import {
 } from '../../shared/ui';
 import {useMemberTime} from '../doses/useMemberTime';
 import {MemberChips} from './MemberChips';
-import {useHomeLayout} from './useHomeLayout';
 
 type HomeHeaderProps = {member: Member};
 
@@ -31,7 +30,7 @@ export const HomeHeader = ({member}: HomeHeaderProps): ReactNode => {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
   const {formatDate} = useDateTimeFormatter();
-  const {isNarrow} = useHomeLayout();
+  const isNarrow = useIsNarrow();
   const {now, today} = useMemberTime(member);
   const deviceTime = convertToLocalTime(
     now,

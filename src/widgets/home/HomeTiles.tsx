@@ -10,10 +10,10 @@ import {useTranslation} from 'react-i18next';
 import type {MemberData} from '../../features/entities/memberData';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
+import {useIsNarrow} from '../../shared/theme';
 import {ChoiceGrid, ListCard, ListRow} from '../../shared/ui';
 import {getTileSubtitles} from './getTileSubtitles';
 import {HomeTile, type HomeTileProps} from './HomeTile';
-import {useHomeLayout} from './useHomeLayout';
 
 type HomeTilesProps = {data: MemberData};
 
@@ -21,7 +21,7 @@ export const HomeTiles = ({data}: HomeTilesProps): ReactNode => {
   const {t} = useTranslation('home');
   const {navigate} = useNavigation();
   const formatter = useDateTimeFormatter();
-  const {isNarrow} = useHomeLayout();
+  const isNarrow = useIsNarrow();
   const memberId = data.member.id;
   // Deferred, so that an answer is drawn before every medicine's stock is replayed.
   const deferredData = useDeferredValue(data);

@@ -17,7 +17,7 @@ import {useAnswerText} from '../doses/useAnswerText';
 import {useStatusTexts} from '../doses/useStatusTexts';
 import {SlotCardActions} from './SlotCardActions';
 import {SlotCardHeading} from './SlotCardHeading';
-import {useHomeLayout} from './useHomeLayout';
+import {useVisibleDoseCount} from './useVisibleDoseCount';
 
 type SlotCardProps = PropsWithChildren<{data: MemberData; slot: Slot}>;
 
@@ -29,7 +29,7 @@ export const SlotCard = ({data, slot, children}: SlotCardProps): ReactNode => {
   const {doses} = slot;
   const {sharedText, statusTexts} = useStatusTexts(member, doses);
   const {describeAnswerDetail} = useAnswerText(member);
-  const isLongList = doses.length > useHomeLayout().visibleDoseCount;
+  const isLongList = doses.length > useVisibleDoseCount();
   const slotId = buildSlotId(member.id, slot);
   const unansweredDoses = doses.filter(isUnanswered);
   const isAnswered = unansweredDoses.length === 0;

@@ -9,13 +9,12 @@ import {getSlotStatus} from '../../features/doses/slotStatus';
 import {listUndoableAnswers} from '../../features/doses/undoAnswers';
 import type {Member} from '../../shared/api/types';
 import {useDateTimeFormatter} from '../../shared/store/hooks';
-import {sizes, spacing} from '../../shared/theme';
+import {sizes, spacing, useIsNarrow} from '../../shared/theme';
 import {Badge, Row, Text} from '../../shared/ui';
 import {DoseStatusBadge} from '../doses/DoseStatusBadge';
 import {UndoButton} from '../doses/UndoButton';
 import {useMemberTime} from '../doses/useMemberTime';
 import {useMemberLabels} from '../members/useMemberLabels';
-import {useHomeLayout} from './useHomeLayout';
 
 type SlotCardHeadingProps = {member: Member; slot: Slot; showsCount: boolean};
 
@@ -26,10 +25,11 @@ export const SlotCardHeading = ({
 }: SlotCardHeadingProps): ReactNode => {
   const {t} = useTranslation(['home', 'doses']);
   const {formatTime, formatRelativeDate} = useDateTimeFormatter();
-  const {isOwn} = useMemberLabels(member);
-  const {isNarrow} = useHomeLayout();
+  const {isOwn, label, forLabel} = useMemberLabels(member);
+  const isNarrow = useIsNarrow();
   const {now, today, getZoneNote} = useMemberTime(member);
   const status = getSlotStatus(slot.doses, now);
+  const isOverdue = isSlotOverdue(slot, now);
   const time = formatTime(slot.timeOfDay);
   const count = slot.doses.length;
   const notes = compact([
@@ -57,17 +57,18 @@ export const SlotCardHeading = ({
         </Text>
         {renderStatus()}
       </Row>
+      {!isOwn && !isOverdue && <Text variant="itemTitle">{forLabel}</Text>}
       {notes.map(note => (
         <Text key={note} color="textSecondary">
           {note}
         </Text>
       ))}
-      {isSlotOverdue(slot, now) && (
+      {isOverdue && (
         <Text variant="itemTitle">
           {t(isOwn ? 'ownMissedQuestion' : 'memberMissedQuestion', {
             count,
             time,
-            name: member.name,
+            name: label,
           })}
         </Text>
       )}

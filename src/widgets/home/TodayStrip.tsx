@@ -7,7 +7,7 @@ import {getSlotStatus} from '../../features/doses/slotStatus';
 import type {Member} from '../../shared/api/types';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
-import {colors, radii, spacing, tones} from '../../shared/theme';
+import {colors, radii, spacing, tones, useIsNarrow} from '../../shared/theme';
 import {getDayPeriod} from '../../shared/time';
 import {
   Divider,
@@ -19,7 +19,6 @@ import {
 } from '../../shared/ui';
 import {dayPeriodIcons} from '../doses/dayPeriodIcons';
 import {statusAppearances} from '../doses/statusAppearances';
-import {useHomeLayout} from './useHomeLayout';
 
 type TodayStripProps = {member: Member; slots: Slot[]; hasTitle: boolean};
 
@@ -32,7 +31,7 @@ export const TodayStrip = ({
   const navigation = useNavigation();
   const now = useAppSelector(selectNow);
   const {formatTime, formatShortTime} = useDateTimeFormatter();
-  const usesRows = useHomeLayout().isNarrow || slots.length === 1;
+  const usesRows = useIsNarrow() || slots.length === 1;
 
   return (
     <View style={styles.strip}>

@@ -13,7 +13,10 @@ import {
   describeCourseEnd,
   formatTimes,
 } from '../../features/medicines/describeSchedule';
-import {formatMedicineName} from '../../features/medicines/formatDose';
+import {
+  formatMedicineName,
+  joinNumbersToUnits,
+} from '../../features/medicines/formatDose';
 import {summarizeSchedule} from '../../features/medicines/summarizeSchedule';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
 import {Badge, Button, Card, Row, Text} from '../../shared/ui';
@@ -48,7 +51,7 @@ export const ConflictOptionCard = ({
   const name = findAuthorName(head, data.member, userId);
   const end = describeCourseEnd(version, formatter);
   const courseDetails = [
-    formatMedicineName(medicine.name, version.strength),
+    joinNumbersToUnits(formatMedicineName(medicine.name, version.strength)),
     t('changes.starting', {
       date: formatter.formatDate(version.startDate, 'withYear'),
     }),

@@ -1,6 +1,9 @@
 import {compact, lowerFirst} from 'es-toolkit';
 import type {ReactNode} from 'react';
-import {formatMedicineName} from '../../features/medicines/formatDose';
+import {
+  formatMedicineName,
+  joinNumbersToUnits,
+} from '../../features/medicines/formatDose';
 import {ScreenTitle} from '../../shared/ui';
 import {useMemberLabels} from '../members/useMemberLabels';
 import type {MedicineProps} from './useMedicine';
@@ -18,7 +21,7 @@ export const MedicineScreenTitle = ({
 }: MedicineScreenTitleProps): ReactNode => {
   const {forLabel} = useMemberLabels(data.member);
   const overline = compact([
-    formatMedicineName(medicine.name, version.strength),
+    joinNumbersToUnits(formatMedicineName(medicine.name, version.strength)),
     forLabel && lowerFirst(forLabel),
   ]).join(', ');
   return <ScreenTitle overline={overline} {...titleProps} />;

@@ -1,6 +1,6 @@
 import {uniqBy} from 'es-toolkit';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {selectUserId} from '../../features/account/accountSlice';
@@ -16,7 +16,16 @@ import {
   useAppSelector,
   useDateTimeFormatter,
 } from '../../shared/store/hooks';
-import {Banner, Button, Text, useSaveAction} from '../../shared/ui';
+import {
+  ActionBanner,
+  Banner,
+  Button,
+  Text,
+  useSaveAction,
+} from '../../shared/ui';
+
+// A longer list would push Home's dose card out of view.
+const MAX_INLINE_CHANGE_COUNT = 2;
 
 type RecentChangeBannerProps = {data: MemberData};
 
@@ -30,6 +39,7 @@ export const RecentChangeBanner = ({
   const {runSave} = useSaveAction();
   const userId = useAppSelector(selectUserId);
   const now = useAppSelector(selectNow);
+  const [isExpanded, setIsExpanded] = useState(false);
   const memberId = data.member.id;
   const dismissedIds = useAppSelector(
     state => state.memberSettings.dismissedChangeIds[memberId],
@@ -48,12 +58,20 @@ export const RecentChangeBanner = ({
   };
 
   const count = uniqBy(changes, ({medicine}) => medicine.id).length;
+  const title = t('recentChanges.title', {count});
+  if (changes.length > MAX_INLINE_CHANGE_COUNT && !isExpanded) {
+    return (
+      <ActionBanner
+        tone="accent"
+        icon={PencilLine}
+        title={title}
+        actionLabel={t('recentChanges.expand')}
+        onAction={() => setIsExpanded(true)}
+      />
+    );
+  }
   return (
-    <Banner
-      tone="accent"
-      icon={PencilLine}
-      title={t('recentChanges.title', {count})}
-    >
+    <Banner tone="accent" icon={PencilLine} title={title}>
       {changes.map(change => (
         <View key={change.version.id} accessible>
           <Text variant="bodyStrong">{change.medicine.name}</Text>

@@ -2,8 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {selectUserId} from '../../features/account/accountSlice';
-import {isOwnMember} from '../../features/members/memberIdentity';
 import {memberSelected} from '../../features/members/memberSettingsSlice';
 import {selectMembers} from '../../features/members/selectors';
 import type {Member} from '../../shared/api/types';
@@ -21,6 +19,16 @@ import {
 } from '../../shared/ui';
 import {useMemberLabels} from './useMemberLabels';
 
+type MemberOptionProps = {
+  member: Member;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+const MemberOption = ({member, ...rowProps}: MemberOptionProps): ReactNode => (
+  <RadioRow title={useMemberLabels(member).label} {...rowProps} />
+);
+
 type MemberSwitcherProps = {member: Member};
 
 /** Renders nothing when the account has one member. */
@@ -28,7 +36,6 @@ export const MemberSwitcher = ({member}: MemberSwitcherProps): ReactNode => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const members = useAppSelector(selectMembers);
-  const userId = useAppSelector(selectUserId);
   const {forLabel} = useMemberLabels(member);
   const {runSave} = useSaveAction();
   const [isOpen, setIsOpen] = useState(false);
@@ -60,9 +67,9 @@ export const MemberSwitcher = ({member}: MemberSwitcherProps): ReactNode => {
       >
         <DividedList>
           {members.map(option => (
-            <RadioRow
+            <MemberOption
               key={option.id}
-              title={isOwnMember(option, userId) ? t('member.me') : option.name}
+              member={option}
               isSelected={option.id === member.id}
               onPress={() => selectMember(option.id)}
             />
