@@ -1,12 +1,18 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {sessionExpired} from '../../src/features/account/accountSlice';
 import {resultsReceived} from '../../src/features/entities/entitiesSlice';
+import {transferFailed} from '../../src/features/pages/pageTransfersSlice';
 import {MEMBER_ID} from '../../test/factories/accounts';
 import {createMedicineMutations} from '../../test/factories/medicines';
 import {createRecordMutations} from '../../test/factories/records';
 import {API_URL} from '../environment';
 import {test} from '../fixtures';
 import type {Phone} from '../Phone';
+import {
+  attachSamplePages,
+  dispatchAction,
+  launchWithRecord,
+} from '../recordSetup';
 import {signUp} from '../signIn';
 
 // Sequence numbers: 0 Margaret, 1 to 3 the medicine, 4 the parent, 5 to 8 the record.
@@ -48,7 +54,7 @@ const captureStatus = async (phone: Phone, text: RegExp, name: string) => {
 test('everything is backed up', async ({phone}) => {
   await signUp(phone);
   await phone.openRoute('Settings');
-  await captureStatus(phone, /^Sign in on any phone/, 'backup-complete');
+  await captureStatus(phone, /^On a new phone/, 'backup-complete');
 });
 
 test('changes are unsent', async ({phone}) => {
@@ -70,11 +76,23 @@ test('changes are unsent', async ({phone}) => {
   await captureStatus(phone, /^Backup did not work/, 'backup-failing');
 });
 
+test('a page was refused', async ({phone}) => {
+  const pageId = 'refused-page';
+  await launchWithRecord(phone, {pages: [{id: pageId}]});
+  await attachSamplePages(phone);
+  await dispatchAction(
+    phone,
+    transferFailed({pageId, failure: 'quotaExceeded'}),
+  );
+  await phone.openRoute('Settings');
+  await captureStatus(phone, /^A page could not/, 'backup-page-rejected');
+});
+
 test('the session has expired', async ({phone}) => {
   await phone.launchSeeded({members: MEMBERS});
   await commitAction(phone, sessionExpired());
   await phone.pressControl('Not now');
-  await captureStatus(phone, /^Sign in again/, 'backup-expired-home');
+  await captureStatus(phone, /^Backup has stopped/, 'backup-expired-home');
   await phone.openRoute('Settings');
   await captureStatus(phone, /^Sign in again/, 'backup-expired-settings');
 });
@@ -90,8 +108,8 @@ test('changes were rejected', async ({phone}) => {
       8: {status: 'rejected', reason: 'not_found'},
     }),
   );
-  await captureStatus(phone, /^See why/, 'backup-rejected-home');
-  await phone.pressControl('See why');
+  await captureStatus(phone, /could not be backed up/, 'backup-rejected-home');
+  await phone.pressControl(/See why$/);
   await phone.captureScreen('backup-rejected-list');
 
   await phone.pressControl('Discard: Diabetes review');

@@ -25,7 +25,7 @@ describe('signing out with unsent changes', () => {
     await requestSignOutOffline();
 
     expect(
-      await screen.findByText('2 changes are only on this phone'),
+      await screen.findByText('2 changes would be lost'),
     ).toBeOnTheScreen();
   });
 
