@@ -34,7 +34,7 @@ export const listStockHistory = (
     items.push({
       id,
       reason,
-      startedAt: earlierDoses?.startedAt ?? startedAt,
+      startedAt: Math.min(startedAt, earlierDoses?.startedAt ?? Infinity),
       endedAt: at,
       doseCount: (earlierDoses?.doseCount ?? 0) + doseCount,
       change: convertFromThousandths(balance - balanceBeforeItem),
