@@ -55,6 +55,14 @@ const reduceActions = (...actions: UnknownAction[]) => {
 };
 
 describe('pulled changes', () => {
+  test('keep the stored zone when the pulled one is unknown', () => {
+    const member = createMember({timeZone: 'America/Nowhere'});
+
+    const {data} = reduceActions(receivePage({member}));
+
+    expect(data?.member.timeZone).toBe('Europe/London');
+  });
+
   test('keep an unsent field on top of the pulled row', () => {
     const {data} = reduceActions(
       queueUpdate({name: 'Local'}),

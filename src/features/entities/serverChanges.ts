@@ -1,5 +1,6 @@
 import {isEqual, omit} from 'es-toolkit';
 import type {ChangesPage, Member, Mutation} from '../../shared/api/types';
+import {isKnownTimeZone} from '../../shared/time';
 import {applyMutations} from './applyMutation';
 import {deleteRows} from './deleteRows';
 import {
@@ -35,15 +36,19 @@ export const receiveMember = (
     ({mutation, rejectionReason}) =>
       mutation.operation === 'deleteMember' && !rejectionReason,
   );
-  if (isDeletionQueued) {
+  const data = state.members[serverMember.id];
+  // A newer release on another phone can choose a zone that this one has no offsets for.
+  const timeZone = isKnownTimeZone(serverMember.timeZone)
+    ? serverMember.timeZone
+    : data?.member.timeZone;
+  if (isDeletionQueued || !timeZone) {
     return state;
   }
-  const emptyData = createEmptyMemberData(serverMember);
+  const emptyData = createEmptyMemberData({...serverMember, timeZone});
   const {member} = applyMutations(
     emptyData,
     listReplayedMutations(state, serverMember.id),
   );
-  const data = state.members[member.id];
   return isEqual(data?.member, member)
     ? state
     : setMemberData(state, {...(data ?? emptyData), member});

@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import {
   createDateTimeFormatter,
+  resolveDeviceTimeZone,
   truncateToMinute,
   type DateTimeSettings,
 } from '../time';
@@ -52,7 +53,7 @@ export const refreshDeviceState =
     dispatch(
       deviceStateChanged({
         now: truncateToMinute(clock.getTime()),
-        timeZone: deviceLocale.getTimeZone(),
+        timeZone: resolveDeviceTimeZone(deviceLocale.getTimeZone()),
         ...deviceLocale.getDateTimeSettings(),
       }),
     );

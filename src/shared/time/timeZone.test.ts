@@ -4,6 +4,7 @@ import {
   convertToInstant,
   convertToLocalTime,
   getTimeZoneCity,
+  resolveDeviceTimeZone,
 } from './timeZone';
 
 test.each([
@@ -20,6 +21,13 @@ test.each([
     '2027-07-01',
     '08:00',
     '2027-07-01T07:00Z',
+  ],
+  [
+    'Vancouver’s permanent summer time',
+    'America/Vancouver',
+    '2027-02-01',
+    '08:00',
+    '2027-02-01T15:00Z',
   ],
   [
     'a 45-minute offset',
@@ -79,6 +87,12 @@ test.each([
   },
 );
 
+test('convertToInstant throws for an unknown zone', () => {
+  expect(() =>
+    convertToInstant('2027-02-01', '08:00', 'America/Nowhere'),
+  ).toThrow(RangeError);
+});
+
 test('convertToLocalTime returns the date of the zone', () => {
   expect(
     convertToLocalTime(Date.parse('2027-02-01T03:00Z'), 'America/Los_Angeles'),
@@ -113,4 +127,24 @@ test('getTimeZoneCity returns the last segment with spaces', () => {
   expect(getTimeZoneCity('America/Argentina/Buenos_Aires')).toBe(
     'Buenos Aires',
   );
+});
+
+describe('resolveDeviceTimeZone', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each(['Europe/London', 'Asia/Calcutta', 'US/Pacific', 'GMT'])(
+    'keeps %s',
+    name => {
+      expect(resolveDeviceTimeZone(name)).toBe(name);
+    },
+  );
+
+  test('replaces an unknown name with a zone of the same offset', () => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
+      throw new RangeError('timeZone is not supported');
+    });
+    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-330);
+
+    expect(resolveDeviceTimeZone('GMT+05:30')).toBe('Asia/Kolkata');
+  });
 });

@@ -1,31 +1,32 @@
-import '../i18n/intlPolyfills';
-import {tzOffset} from '@date-fns/tz';
-import {weakMapMemoize} from '@reduxjs/toolkit';
+import {memoize} from 'es-toolkit';
+import moment from 'moment-timezone';
 import {DAY_MS, MINUTE_MS} from './durations';
 import type {LocalDate} from './localDate';
 import {splitLocalDateTime, type LocalTime, type TimeOfDay} from './timeOfDay';
 
-// Built on tzOffset alone: TZDate resolves a repeated hour differently depending on the host's
-// zone, and Hermes caches the device's offset, which makes local Date getters stale after travel.
+// Offsets come from a bundled IANA table, so that every phone computes the same instants. Hermes
+// rejects some zones on iOS, and its local Date getters are stale after travel.
 
-const WEEK_MS = 7 * DAY_MS;
-
-const lookUpOffsetMs = (instant: number, timeZone: string): number =>
-  tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
-
-const getWeekStartOffsetMs = weakMapMemoize(
-  (timeZone: string, weekIndex: number) =>
-    lookUpOffsetMs(weekIndex * WEEK_MS, timeZone),
-);
-
-/** A lookup is slow under the polyfill, so it is repeated only in a week whose offset changes. */
 const getOffsetMs = (instant: number, timeZone: string): number => {
-  const weekIndex = Math.floor(instant / WEEK_MS);
-  const startOffsetMs = getWeekStartOffsetMs(timeZone, weekIndex);
-  return startOffsetMs === getWeekStartOffsetMs(timeZone, weekIndex + 1)
-    ? startOffsetMs
-    : lookUpOffsetMs(instant, timeZone);
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new RangeError('timeZone is not in the bundled IANA table');
+  }
+  // `utcOffset` is positive west of UTC.
+  return -zone.utcOffset(instant) * MINUTE_MS;
 };
+
+export const isKnownTimeZone = (timeZone: string): boolean =>
+  moment.tz.zone(timeZone) !== null;
+
+/**
+ * Returns an IANA zone that the app and the server know. A phone can report a name such as
+ * "GMT+05:30" or a newly created zone, which gives the zone that best matches its offsets.
+ */
+export const resolveDeviceTimeZone = memoize(
+  (reportedName: string): string =>
+    moment.tz.zone(reportedName)?.name ?? moment.tz.guess(true),
+);
 
 /**
  * Returns epoch milliseconds. A time skipped by daylight saving moves forward by the gap, and a
