@@ -11,11 +11,19 @@ import {
 // A table is stored in partitions, and answers in one for each date. This keeps each value far
 // below Android's limit of about 2 MB, and a tap rewrites only the partitions that it changed.
 //
-//   members/<id>/header                 member and sync cursor, or null once removed
+//   members/<id>/header                 member and pull state, or null once removed
 //   members/<id>/<table>/<partition>
 //   mutationQueue/<partition>
 
 export type StorageEntry = [key: string, value: string];
+
+const HEADER_FIELD_NAMES = [
+  'member',
+  'syncedVersion',
+  'stagedMedicines',
+] as const;
+
+type Header = Pick<MemberData, (typeof HEADER_FIELD_NAMES)[number]>;
 
 const TABLE_NAMES = [
   'medicines',
@@ -73,11 +81,8 @@ const listChangedMemberEntries = (
       next?.[tableName],
     ),
   );
-  if (
-    previous?.member !== next?.member ||
-    previous?.syncedVersion !== next?.syncedVersion
-  ) {
-    const header = next ? pick(next, ['member', 'syncedVersion']) : null;
+  if (HEADER_FIELD_NAMES.some(name => previous?.[name] !== next?.[name])) {
+    const header = next ? pick(next, HEADER_FIELD_NAMES) : null;
     entries.push([`members/${memberId}/header`, JSON.stringify(header)]);
   }
   return entries;
@@ -127,15 +132,15 @@ const parseTable = <Row>(
   );
 
 export const parseEntities = (entries: StorageEntry[]): EntitiesState => {
-  const headers: Pick<MemberData, 'member' | 'syncedVersion'>[] = entries
+  const headers: Header[] = entries
     .filter(([key]) => key.endsWith('/header'))
     .flatMap(([, value]) => JSON.parse(value) ?? []);
-  const members = headers.map(({member, syncedVersion}) => {
-    const data = {...createEmptyMemberData(member), syncedVersion};
+  const members = headers.map(header => {
+    const data = {...createEmptyMemberData(header.member), ...header};
     for (const tableName of TABLE_NAMES) {
       Object.assign(
         data[tableName],
-        parseTable(entries, `members/${member.id}/${tableName}`),
+        parseTable(entries, `members/${header.member.id}/${tableName}`),
       );
     }
     return data;

@@ -18,6 +18,8 @@ export type MemberData = {
   member: Member;
   /** The cursor of the next pull. */
   syncedVersion: number;
+  /** The new medicines of an unfinished pull, whose later pages can stop them or answer a dose. */
+  stagedMedicines: Medicine[];
   medicines: Record<string, Medicine>;
   scheduleVersions: Record<string, ScheduleVersion>;
   doseEventsByDate: Record<LocalDate, DoseEvent[]>;
@@ -30,6 +32,7 @@ export type MemberData = {
 export const createEmptyMemberData = (member: Member): MemberData => ({
   member,
   syncedVersion: 0,
+  stagedMedicines: [],
   medicines: {},
   scheduleVersions: {},
   doseEventsByDate: {},

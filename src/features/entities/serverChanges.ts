@@ -1,5 +1,10 @@
-import {isEqual, omit} from 'es-toolkit';
-import type {ChangesPage, Member, Mutation} from '../../shared/api/types';
+import {isEqual, keyBy, omit, partition} from 'es-toolkit';
+import type {
+  ChangesPage,
+  Medicine,
+  Member,
+  Mutation,
+} from '../../shared/api/types';
 import {isKnownTimeZone} from '../../shared/time';
 import {applyMutations} from './applyMutation';
 import {deleteRows} from './deleteRows';
@@ -8,7 +13,7 @@ import {
   setMemberData,
   type EntitiesState,
 } from './entitiesState';
-import {createEmptyMemberData} from './memberData';
+import {createEmptyMemberData, type MemberData} from './memberData';
 import {upsertRows} from './upsertRows';
 
 export type MemberReplacement = {memberId: string; replacedByMemberId: string};
@@ -54,6 +59,18 @@ export const receiveMember = (
     : setMemberData(state, {...(data ?? emptyData), member});
 };
 
+const stageNewMedicines = (
+  previous: MemberData,
+  next: MemberData,
+): MemberData => {
+  const isNew = ({id}: Medicine) => !previous.medicines[id];
+  const [stagedMedicines, medicines] = partition(
+    Object.values(next.medicines),
+    isNew,
+  );
+  return {...next, stagedMedicines, medicines: keyBy(medicines, ({id}) => id)};
+};
+
 export const receiveChanges = (
   previousState: EntitiesState,
   page: ChangesPage,
@@ -63,9 +80,18 @@ export const receiveChanges = (
   if (!data || data.syncedVersion === page.version) {
     return state;
   }
-  const serverData = deleteRows(upsertRows(data, page.rows), page.deletions);
+  const rows = {
+    ...page.rows,
+    medicines: [...data.stagedMedicines, ...page.rows.medicines],
+  };
+  const nextData = applyMutations(
+    deleteRows(upsertRows(data, rows), page.deletions),
+    listReplayedMutations(state, page.member.id),
+  );
   return setMemberData(state, {
-    ...applyMutations(serverData, listReplayedMutations(state, page.member.id)),
+    ...(page.hasMore
+      ? stageNewMedicines(data, nextData)
+      : {...nextData, stagedMedicines: []}),
     syncedVersion: page.version,
   });
 };

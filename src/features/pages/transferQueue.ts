@@ -8,7 +8,7 @@ import {selectPageUris} from './pageFilesSlice';
 import {selectAllPages, type MemberPage} from './selectAllPages';
 
 // Until the files are listed, any page without a storageKey may be the only copy.
-const selectPagesToUpload = createSelector(
+export const selectPagesToUpload = createSelector(
   [
     selectAllPages,
     (state: RootState) => state.pageFiles,

@@ -15,6 +15,7 @@ import {
 } from '../members/memberSettingsSlice';
 import {selectAreNotificationsEnabled} from '../members/selectors';
 import type {SyncRun} from './syncRun';
+import {listUnsentRecordActions} from './unsentRecords';
 
 /** Includes a deleted member whose mutations are still queued. */
 export const listLocalMemberIds = (state: RootState): string[] =>
@@ -31,7 +32,10 @@ const listRemovalActions = (
   // The copy is absent if the user has since deleted it on another phone.
   const copy = members.find(member => member.id === replacedByMemberId);
   if (!copy) {
-    return [memberRemoved({memberId})];
+    return [
+      ...listUnsentRecordActions(state, memberId),
+      memberRemoved({memberId}),
+    ];
   }
   const isEnabled = selectAreNotificationsEnabled(state, memberId);
   const isSelected = state.memberSettings.selectedMemberId === memberId;
