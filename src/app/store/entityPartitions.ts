@@ -1,4 +1,13 @@
-import {groupBy, identity, keyBy, pick, sortBy, union} from 'es-toolkit';
+import {
+  difference,
+  groupBy,
+  identity,
+  keyBy,
+  pick,
+  sortBy,
+  union,
+  uniq,
+} from 'es-toolkit';
 import type {
   EntitiesState,
   QueuedMutation,
@@ -40,8 +49,8 @@ const MUTATIONS_PER_PARTITION = 10;
 /** The first hex digit of a UUID gives 16 partitions. */
 const getIdPartition = (id: string): string => id.charAt(0);
 
-const getQueuePartition = (sequenceNumber: string): string =>
-  String(Math.floor(Number(sequenceNumber) / MUTATIONS_PER_PARTITION));
+const getQueuePartition = ({sequenceNumber}: QueuedMutation): number =>
+  Math.floor(sequenceNumber / MUTATIONS_PER_PARTITION);
 
 const listChangedPartitions = (
   tablePath: string,
@@ -95,13 +104,17 @@ const listChangedQueueEntries = (
   if (previous === next) {
     return [];
   }
-  const getKey = (entry: QueuedMutation) => entry.sequenceNumber;
-  return listChangedPartitions(
-    'mutationQueue',
-    getQueuePartition,
-    keyBy(previous, getKey),
-    keyBy(next, getKey),
-  );
+  const changedEntries = [
+    ...difference(previous, next),
+    ...difference(next, previous),
+  ];
+  const entriesByPartition = groupBy(next, getQueuePartition);
+  return uniq(changedEntries.map(getQueuePartition)).map(partition => [
+    `mutationQueue/${partition}`,
+    JSON.stringify(
+      keyBy(entriesByPartition[partition] ?? [], entry => entry.sequenceNumber),
+    ),
+  ]);
 };
 
 /** A removal is written as an emptied value, since a write and a delete cannot share a transaction. */

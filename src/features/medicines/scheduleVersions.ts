@@ -1,14 +1,23 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {compact, groupBy, sortBy} from 'es-toolkit';
+import {compact, groupBy} from 'es-toolkit';
 import type {ScheduleVersion} from '../../shared/api/types';
+import {compareText} from '../../shared/text/compareText';
 import type {LocalDateTime} from '../../shared/time';
 import type {MemberData} from '../entities/memberData';
 
 // sequenceNumber precedes createdAt so that a wrong phone clock cannot undo a later edit.
+const compareVersions = (
+  first: ScheduleVersion,
+  second: ScheduleVersion,
+): number =>
+  first.sequenceNumber - second.sequenceNumber ||
+  first.createdAt - second.createdAt ||
+  compareText(first.id, second.id);
+
 const groupVersionsByMedicine = weakMapMemoize(
   (table: MemberData['scheduleVersions']) =>
     groupBy(
-      sortBy(Object.values(table), ['sequenceNumber', 'createdAt', 'id']),
+      Object.values(table).sort(compareVersions),
       version => version.medicineId,
     ),
 );
