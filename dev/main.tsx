@@ -1,6 +1,5 @@
-// These two run before any app module is evaluated.
+// Runs before any app module is evaluated.
 import './platformConstants';
-import './hostLocale';
 import {createRoot} from 'react-dom/client';
 import {App} from '../src/app/App';
 import {createStore} from '../src/app/store/createStore';

@@ -36,8 +36,6 @@ export const startNotifeeAdapter = async (platform: 'ios' | 'android') => {
   Platform.OS = platform;
   NativeModules.NotifeeApiModule = nativeModule;
   jest.doMock('react-native-background-fetch', () => backgroundFetch);
-  // The polyfills are installed already, and loading every zone again is slow.
-  jest.doMock('../src/shared/i18n/intlPolyfills', () => ({}));
   const notifee = require('@notifee/react-native').default;
   const onBackgroundEvent = jest.fn();
   notifee.onBackgroundEvent = onBackgroundEvent;

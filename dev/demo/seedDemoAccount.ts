@@ -1,6 +1,5 @@
 // Creates the demo account on the development server unless it exists.
 
-import {hostTimeZone} from '../hostLocale';
 import {retry} from 'es-toolkit';
 import createClient, {type Client} from 'openapi-fetch';
 import {getResponseData, throwOnError} from '../../src/shared/api/errors';
@@ -40,7 +39,7 @@ const seedDemoAccount = async (): Promise<void> => {
     );
     for (const member of createDemoHousehold(
       new Date().toISOString(),
-      hostTimeZone,
+      Intl.DateTimeFormat().resolvedOptions().timeZone,
     )) {
       await pushDemoMember(client, member);
     }

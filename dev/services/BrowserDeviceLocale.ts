@@ -1,23 +1,28 @@
 import type {DeviceLocale} from '../../src/shared/services/deviceServices';
 import type {DateTimeSettings} from '../../src/shared/time';
-import {
-  hostDateTimeSettings,
-  hostRegionCode,
-  hostTimeZone,
-} from '../hostLocale';
+
+const browserFormat = new Intl.DateTimeFormat(undefined, {
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+});
+const {timeZone, hour12, locale} = browserFormat.resolvedOptions();
 
 export class BrowserDeviceLocale implements DeviceLocale {
-  timeZone = hostTimeZone;
+  timeZone = timeZone;
 
   getTimeZone(): string {
     return this.timeZone;
   }
 
   getRegionCode(): string {
-    return hostRegionCode;
+    return new Intl.Locale(locale).maximize().region ?? 'US';
   }
 
   getDateTimeSettings(): DateTimeSettings {
-    return hostDateTimeSettings;
+    return {
+      uses24HourClock: !hour12,
+      isMonthFirst: browserFormat.formatToParts()[0]?.type === 'month',
+    };
   }
 }
