@@ -17,7 +17,7 @@ import {
   createTenPrescriptionMutations,
   createTenPrescriptions,
 } from '../../test/factories/tenPrescriptions';
-import {test} from '../fixtures';
+import {expect, test} from '../fixtures';
 
 test('no medicines', async ({phone}) => {
   await phone.launchSeeded();
@@ -149,4 +149,14 @@ test('a member with a 40-character name', async ({phone}) => {
   await phone.captureScreen('medicines-detail-long-member-name');
   await phone.pressControl('Add a refill');
   await phone.captureScreen('stock-refill-long-member-name');
+});
+
+test('a double tap on Stop leaves its confirmation open', async ({phone}) => {
+  await phone.launchSeeded({members: [{mutations: createMedicineMutations()}]});
+  await phone.pressControl('Medicines', 'tab');
+  await phone.pressControl(/^Metformin/);
+
+  await phone.getControl(/^Stop/).dblclick({delay: 50});
+
+  await expect(phone.getControl('Stop this medicine')).toBeVisible();
 });

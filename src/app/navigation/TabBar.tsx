@@ -1,49 +1,59 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../shared/theme';
-import {Text, Touchable} from '../../shared/ui';
+import {DoubleTapGuard, Text, Touchable} from '../../shared/ui';
 
 export const TabBar = ({
   state,
   descriptors,
   navigation,
   insets,
-}: BottomTabBarProps): ReactNode => (
-  <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-    {state.routes.map((route, index) => {
-      const isSelected = index === state.index;
-      const {title = route.name, tabBarIcon} =
-        descriptors[route.key]?.options ?? {};
-      return (
-        <Touchable
-          key={route.key}
-          label={title}
-          role="tab"
-          aria-selected={isSelected}
-          onPress={() => navigation.navigate(route.name)}
-          style={styles.tab}
-        >
-          <View
-            style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}
-          >
-            {tabBarIcon?.({
-              focused: isSelected,
-              color: colors.text,
-              size: sizes.icon,
-            })}
-          </View>
-          <Text
-            variant="caption"
-            color={isSelected ? 'accentText' : 'textSecondary'}
-          >
-            {title}
-          </Text>
-        </Touchable>
-      );
-    })}
-  </View>
-);
+}: BottomTabBarProps): ReactNode => {
+  // A closing screen leaves the tabs where its footer was, so each return restarts the guard.
+  const guardKey = String(useIsFocused());
+  return (
+    <DoubleTapGuard key={guardKey}>
+      <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const {title = route.name, tabBarIcon} =
+            descriptors[route.key]?.options ?? {};
+          return (
+            <Touchable
+              key={route.key}
+              label={title}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route.name)}
+              style={styles.tab}
+            >
+              <View
+                style={[
+                  styles.iconFrame,
+                  isSelected && styles.selectedIconFrame,
+                ]}
+              >
+                {tabBarIcon?.({
+                  focused: isSelected,
+                  color: colors.text,
+                  size: sizes.icon,
+                })}
+              </View>
+              <Text
+                variant="caption"
+                color={isSelected ? 'accentText' : 'textSecondary'}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </DoubleTapGuard>
+  );
+};
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,9 +1,18 @@
 import {getResponseData, throwOnError} from '../../shared/api/errors';
 import type {Schemas} from '../../shared/api/types';
 import type {AppThunk} from '../../shared/store/types';
+import {selectHasPendingUpload} from '../pages/transferQueue';
+import {waitForUploads} from '../pages/waitForUploads';
 import {requestSync, syncNow} from '../sync/syncNow';
 
 export type LinkRequests = Schemas['InvitationList'] & Schemas['ClaimList'];
+
+export class PendingUploadError extends Error {
+  constructor(memberId: string) {
+    super(`memberId=${memberId} has pages that are not uploaded`);
+    this.name = 'PendingUploadError';
+  }
+}
 
 export const fetchLinkRequests =
   (): AppThunk<Promise<LinkRequests>> =>
@@ -75,9 +84,13 @@ export const declineClaim =
 
 export const unlinkMember =
   (memberId: string): AppThunk =>
-  async (dispatch, _getState, {api}) => {
+  async (dispatch, getState, {api}) => {
     // Unsent changes could no longer reach the other account afterwards.
     await dispatch(syncNow());
+    await dispatch(waitForUploads(memberId));
+    if (selectHasPendingUpload(getState(), memberId)) {
+      throw new PendingUploadError(memberId);
+    }
     throwOnError(
       await api.client.DELETE('/members/{memberId}/link', {
         params: {path: {memberId}},

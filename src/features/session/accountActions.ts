@@ -1,16 +1,13 @@
-import {delay, noop} from 'es-toolkit';
+import {noop} from 'es-toolkit';
 import {getResponseData, throwOnError} from '../../shared/api/errors';
 import type {Schemas} from '../../shared/api/types';
 import type {AppThunk} from '../../shared/store/types';
 import {userReceived} from '../account/accountSlice';
-import {
-  selectNextTransfer,
-  selectPendingUploadCount,
-} from '../pages/transferQueue';
+import {selectMembers} from '../members/selectors';
+import {selectPendingUploadCount} from '../pages/transferQueue';
+import {waitForUploads} from '../pages/waitForUploads';
 import {retryBackup} from '../sync/backupStatus';
 import {selectUnsentChangeCount} from '../sync/selectors';
-
-const UPLOAD_POLL_INTERVAL_MS = 250;
 
 const clearPhone =
   (): AppThunk =>
@@ -24,10 +21,7 @@ const clearPhone =
 export const sendUnsentChanges =
   (): AppThunk<Promise<number>> => async (dispatch, getState) => {
     await dispatch(retryBackup()).catch(noop);
-    // A page without a storageKey is an upload. A failed one leaves the queue.
-    while (selectNextTransfer(getState())?.storageKey === null) {
-      await delay(UPLOAD_POLL_INTERVAL_MS);
-    }
+    await dispatch(waitForUploads());
     return (
       selectUnsentChangeCount(getState()) + selectPendingUploadCount(getState())
     );
@@ -58,7 +52,11 @@ export const addContact =
 
 export const deleteAccount =
   (verification: Schemas['CodeVerification']): AppThunk =>
-  async (dispatch, _getState, {api}) => {
+  async (dispatch, getState, {api}) => {
+    // The server makes a linked patient's copy from what it has received.
+    if (selectMembers(getState()).some(member => member.link)) {
+      await dispatch(sendUnsentChanges());
+    }
     throwOnError(await api.client.DELETE('/users/me', {body: verification}));
     await dispatch(clearPhone());
   };

@@ -1,7 +1,8 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {getMemberData} from '../../../test/createTestStore';
 import {createMemberLink, MEMBER_ID} from '../../../test/factories/accounts';
 import {createMedicineMutations} from '../../../test/factories/medicines';
+import {saveScan} from '../../../test/pageSetup';
 import {
   enterText,
   openRoute,
@@ -93,6 +94,21 @@ test('cancels the notifications of a deleted member', async () => {
   await waitFor(async () =>
     expect(await services.reminderScheduler.listPending()).toEqual([]),
   );
+});
+
+test('keeps a linked patient who has a page that is only on this phone', async () => {
+  const link = createMemberLink({isLinkedUserPatient: true});
+  const app = await renderApp({
+    members: [
+      {member: {id: 'own-id'}},
+      {member: {...PARENT, id: MEMBER_ID, link}},
+    ],
+  });
+  await act(() => saveScan(app));
+
+  await openRoute('MemberDeletion', {memberId: MEMBER_ID});
+
+  expect(screen.queryByRole('button', {name: 'Delete for good'})).toBeNull();
 });
 
 test('offers no deletion for the own member', async () => {

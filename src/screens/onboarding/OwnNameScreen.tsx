@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {object} from 'yup';
 import {memberNameSchema} from '../../features/members/memberNameSchema';
+import {signOut} from '../../features/session/accountActions';
 import {createOwnMember} from '../../features/session/onboarding';
 import {useAppDispatch} from '../../shared/store/hooks';
 import {spacing} from '../../shared/theme';
@@ -16,6 +17,8 @@ import {
   Card,
   FormTextField,
   Illustration,
+  ListCard,
+  ListRow,
   Screen,
   ScreenTitle,
   useSaveAction,
@@ -67,6 +70,13 @@ export const OwnNameScreen = (): ReactNode => {
         label={t('name.familyCode')}
         onPress={saveNameAndJoinFamily}
       />
+      <ListCard>
+        <ListRow
+          title={t('name.otherAccount')}
+          subtitle={t('name.otherAccountHint')}
+          onPress={() => runSave(() => dispatch(signOut()))}
+        />
+      </ListCard>
     </Screen>
   );
 };

@@ -127,6 +127,14 @@ test('creates the own member from the entered name', async () => {
   ]);
 });
 
+test('returns to Welcome from the name screen of an unintended new account', async () => {
+  await renderApp({members: []});
+
+  await pressControl(/^Used Dosefolio before/);
+
+  expect(await screen.findByText('Let’s get you signed in')).toBeOnTheScreen();
+});
+
 describe('an expired session', () => {
   test('leaves the dose flow available after "Not now"', async () => {
     const {store} = await renderApp({

@@ -5,14 +5,16 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {memberDeleted} from '../../features/entities/entitiesSlice';
 import {isSameName} from '../../features/family/isSameName';
+import {selectHasPendingUpload} from '../../features/pages/transferQueue';
 import type {Member} from '../../shared/api/types';
 import {commitAction} from '../../shared/store/commitAction';
-import {useAppDispatch} from '../../shared/store/hooks';
+import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
 import {
   BackBar,
   Banner,
   Button,
   Card,
+  FieldError,
   Screen,
   ScreenTitle,
   TextField,
@@ -35,6 +37,12 @@ export const MemberDeletionForm = ({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const {isOwn, label, labelInSentence} = useMemberLabels(member);
   const {id: memberId, name, link} = member;
+  // The patient's copy would keep the page's row without its file.
+  const isBlocked = useAppSelector(
+    state =>
+      Boolean(link?.isLinkedUserPatient) &&
+      selectHasPendingUpload(state, memberId),
+  );
   const isConfirmed = isSameName(typedName, name);
 
   const deleteMember = () => {
@@ -76,23 +84,27 @@ export const MemberDeletionForm = ({
           )}
         />
       )}
-      <Card>
-        <TextField
-          autoCorrect={false}
-          label={t('deletion.label', {name})}
-          error={
-            isSubmitted && !isConfirmed ? t('deletion.mismatch') : undefined
-          }
-          value={typedName}
-          onChangeText={setTypedName}
-        />
-        <Button
-          variant="danger"
-          icon={Trash}
-          label={t('deletion.confirm')}
-          onPress={deleteMember}
-        />
-      </Card>
+      {isBlocked ? (
+        <FieldError message={t('error.pendingUpload')} />
+      ) : (
+        <Card>
+          <TextField
+            autoCorrect={false}
+            label={t('deletion.label', {name})}
+            error={
+              isSubmitted && !isConfirmed ? t('deletion.mismatch') : undefined
+            }
+            value={typedName}
+            onChangeText={setTypedName}
+          />
+          <Button
+            variant="danger"
+            icon={Trash}
+            label={t('deletion.confirm')}
+            onPress={deleteMember}
+          />
+        </Card>
+      )}
     </Screen>
   );
 };
