@@ -1,7 +1,7 @@
 import {getCountry, getTimeZone, uses24HourClock} from 'react-native-localize';
 import type {DeviceLocale} from '../shared/services/deviceServices';
 
-// The Intl polyfill holds only the locale "en", so it cannot report a region's date order.
+// react-native-localize does not report the date order.
 const MONTH_FIRST_REGIONS = [
   'AS',
   'CA',
