@@ -1,17 +1,15 @@
 import type {AppStore} from '../src/app/store/createStore';
 import {resultsReceived} from '../src/features/entities/entitiesSlice';
 import {selectMutationQueue} from '../src/features/entities/selectors';
-import {
-  importPages,
-  MAX_PAGE_COUNT,
-  releaseDraftPages,
-} from '../src/features/pages/importPages';
+import {importPages, MAX_PAGE_COUNT} from '../src/features/pages/importPages';
 import {listRecordPages} from '../src/features/records/recordQueries';
 import {addScannedPrescription} from '../src/features/records/saveRecord';
 import {getMemberData} from './createTestStore';
-import {createMember} from './factories/accounts';
+import {createMember, MEMBER_ID} from './factories/accounts';
 import {JPEG_BYTES} from './factories/fileContents';
 import type {FakeServices} from './fakes/createFakeServices';
+
+export const DRAFT_ID = 'draft';
 
 type TestPhone = {store: AppStore; services: FakeServices};
 
@@ -25,7 +23,13 @@ export const importFiles = (
     name,
     temporaryUri: services.pageFileStorage.createTemporaryFile(bytes),
   }));
-  return store.dispatch(importPages(files, maxCount));
+  return store.dispatch(
+    importPages(
+      {draftId: DRAFT_ID, memberId: MEMBER_ID, source: 'scan'},
+      files,
+      maxCount,
+    ),
+  );
 };
 
 /** Saves a prescription and resolves to its first page. */
@@ -38,7 +42,6 @@ export const saveScan = async (
   const recordId = await store.dispatch(
     addScannedPrescription(createMember(), pages),
   );
-  await store.dispatch(releaseDraftPages(pages.map(({id}) => id)));
   const [page] = listRecordPages(getMemberData(store), recordId);
   if (!page) {
     throw new Error(`recordId=${recordId} has no page`);

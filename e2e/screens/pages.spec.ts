@@ -1,6 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 import {createSamplePdf} from '../../dev/files/createSamplePdf';
 import {samplePages} from '../../dev/files/samplePages';
+import {draftPageAdded} from '../../src/features/pages/pageDraftsSlice';
 import {pageFileStored} from '../../src/features/pages/pageFilesSlice';
 import {
   transferEnded,
@@ -41,11 +42,35 @@ test('scan', async ({phone}) => {
   await takePhotos(phone, 1);
   await waitForPageImage(phone, 'Page 1');
   await phone.captureScreen('scan-review');
+  await phone.pressControl('Zoom in');
+  await phone.captureScreen('scan-review-zoomed');
   await phone.pressControl('Add page');
   await phone.captureScreen('scan-second-page');
   await phone.pressControl('Done');
   await phone.getControl('View the prescription').waitFor();
   await phone.captureScreen('scan-saved');
+});
+
+test('unsaved scan', async ({phone}) => {
+  const page = {
+    id: createUuid(),
+    mimeType: 'application/pdf',
+    sizeBytes: PDF_BYTES.length,
+  } as const;
+  await launchWithRecord(phone);
+  await dispatchAction(
+    phone,
+    draftPageAdded({
+      draftId: 'draft',
+      memberId: MEMBER_ID,
+      source: 'scan',
+      page,
+    }),
+  );
+  await storePdf(phone, page.id, PDF_BYTES);
+  await phone.captureScreen('scan-unsaved-home');
+  await phone.pressControl('Records', 'tab');
+  await phone.captureScreen('scan-unsaved-records');
 });
 
 test('scan with a refused file', async ({phone}) => {

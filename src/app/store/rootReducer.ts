@@ -7,6 +7,7 @@ import {
 import {accountSlice} from '../../features/account/accountSlice';
 import {entitiesReducer} from '../../features/entities/entitiesSlice';
 import {memberSettingsSlice} from '../../features/members/memberSettingsSlice';
+import {pageDraftsSlice} from '../../features/pages/pageDraftsSlice';
 import {pageFilesSlice} from '../../features/pages/pageFilesSlice';
 import {pageTransfersSlice} from '../../features/pages/pageTransfersSlice';
 import {remindersSlice} from '../../features/reminders/remindersSlice';
@@ -21,6 +22,7 @@ import type {RootState} from '../../shared/store/types';
 export const PERSISTED_SLICE_NAMES = [
   'account',
   'memberSettings',
+  'pageDrafts',
   'reminders',
   'sync',
 ] as const;
@@ -31,6 +33,7 @@ const combinedReducer = combineReducers({
   // A commit reduces each action twice: for the write, then for the store.
   entities: weakMapMemoize(entitiesReducer),
   memberSettings: memberSettingsSlice.reducer,
+  pageDrafts: pageDraftsSlice.reducer,
   pageFiles: pageFilesSlice.reducer,
   pageTransfers: pageTransfersSlice.reducer,
   reminders: remindersSlice.reducer,

@@ -6,8 +6,8 @@ import type {
 import {commitAction} from '../../shared/store/commitAction';
 import type {AppThunk} from '../../shared/store/types';
 import type {DraftPage} from '../records/saveRecord';
+import {draftPageAdded, type DraftForm} from './pageDraftsSlice';
 import {storePageFile} from './pageFiles';
-import {draftPageAdded, draftPagesReleased} from './pageFilesSlice';
 import {detectMimeType, FILE_HEADER_BYTES} from './pageFileTypes';
 
 export const MAX_PAGE_COUNT = 20;
@@ -36,6 +36,7 @@ const inspectFile = async (storage: PageFileStorage, uri: string) => {
 
 const importFile =
   (
+    form: DraftForm,
     temporaryUri: string | null,
     isRecordFull: boolean,
   ): AppThunk<Promise<DraftPage | RefusalReason>> =>
@@ -53,25 +54,29 @@ const importFile =
     const {mimeType, sizeBytes} = inspection;
     if (mimeType === 'image/heic') {
       const jpegUri = await pageFileStorage.convertToJpeg(temporaryUri);
-      return dispatch(importFile(jpegUri, isRecordFull));
+      return dispatch(importFile(form, jpegUri, isRecordFull));
     }
     const page = {id: createUuid(), mimeType, sizeBytes};
     // Precedes the file, which would otherwise be deleted as unreferenced.
-    dispatch(draftPageAdded(page.id));
+    await dispatch(commitAction(draftPageAdded({...form, page})));
     await dispatch(storePageFile(page, temporaryUri));
     return page;
   };
 
 /** Stores up to `maxCount` acceptable files as draft pages, and names each refused one. */
 export const importPages =
-  (files: PickedFile[], maxCount: number): AppThunk<Promise<ImportResult>> =>
+  (
+    form: DraftForm,
+    files: PickedFile[],
+    maxCount: number,
+  ): AppThunk<Promise<ImportResult>> =>
   async dispatch => {
     const pages: DraftPage[] = [];
     const refusals: FileRefusal[] = [];
     for (const {name, temporaryUri} of files) {
       // A file system error is shown but not reported, since its path can hold the file's name.
       const result = await dispatch(
-        importFile(temporaryUri, pages.length >= maxCount),
+        importFile(form, temporaryUri, pages.length >= maxCount),
       ).catch((): RefusalReason => 'unreadable');
       if (typeof result === 'string') {
         refusals.push({name, reason: result});
@@ -81,7 +86,3 @@ export const importPages =
     }
     return {pages, refusals};
   };
-
-/** Lets unsaved files be deleted. As a commit, it runs after a save that is still being written. */
-export const releaseDraftPages = (pageIds: string[]): AppThunk =>
-  commitAction(draftPagesReleased(pageIds));

@@ -2,14 +2,14 @@ import {createTestStore, startStore} from '../../../test/createTestStore';
 import {createMember, MEMBER_ID} from '../../../test/factories/accounts';
 import {JPEG_BYTES} from '../../../test/factories/fileContents';
 import type {FakeServices} from '../../../test/fakes/createFakeServices';
-import {importFiles, saveScan} from '../../../test/pageSetup';
+import {DRAFT_ID, importFiles, saveScan} from '../../../test/pageSetup';
 import {commitAction} from '../../shared/store/commitAction';
 import {refreshDeviceState} from '../../shared/store/deviceSlice';
 import {appForegrounded} from '../../shared/store/lifecycleActions';
 import {MINUTE_MS} from '../../shared/time';
 import {memberRemoved, memberReplaced} from '../entities/entitiesSlice';
 import {addScannedPrescription, deleteRecord} from '../records/saveRecord';
-import {releaseDraftPages} from './importPages';
+import {draftDiscarded} from './pageDraftsSlice';
 import {selectPageUri} from './pageFilesSlice';
 import {selectPendingUploadCount} from './transferQueue';
 
@@ -29,7 +29,7 @@ const createPhoneWithDraft = async () => {
   const phone = await createTestStore();
   const {pages} = await importFiles(phone, {'photo.jpg': JPEG_BYTES});
   const closeForm = () =>
-    phone.store.dispatch(releaseDraftPages(pages.map(page => page.id)));
+    phone.store.dispatch(commitAction(draftDiscarded(DRAFT_ID)));
   return {...phone, pages, closeForm};
 };
 
@@ -59,10 +59,18 @@ test('keeps the file when its form closes during a slow save', async () => {
   expect(await countFilesAfterCleanup(services)).toBe(1);
 });
 
-test('deletes the file of an unsaved page after a restart', async () => {
+test('keeps the file of an unsaved page after a restart', async () => {
   const {services} = await createPhoneWithDraft();
 
   await startStore(services);
+
+  expect(await countFilesAfterCleanup(services)).toBe(1);
+});
+
+test('deletes the file of an unsaved page with its member', async () => {
+  const {store, services} = await createPhoneWithDraft();
+
+  await store.dispatch(commitAction(memberRemoved({memberId: MEMBER_ID})));
 
   expect(await countFilesAfterCleanup(services)).toBe(0);
 });

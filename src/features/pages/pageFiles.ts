@@ -48,12 +48,15 @@ export const deletePageFile =
   };
 
 const selectReferencedPageIds = createSelector(
-  [selectAllPages, (state: RootState) => state.pageFiles.draftPageIds],
-  (pages, draftPageIds) =>
-    new Set([...pages.map(page => page.id), ...draftPageIds]),
+  [selectAllPages, (state: RootState) => state.pageDrafts.entryByPageId],
+  (pages, draftEntryByPageId) =>
+    new Set([
+      ...pages.map(page => page.id),
+      ...Object.keys(draftEntryByPageId),
+    ]),
 );
 
-/** Returns a file that neither an open form nor a row, unsent and rejected ones included, needs. */
+/** Returns a file that neither a draft nor a row, unsent and rejected ones included, needs. */
 export const selectUnreferencedFile = createSelector(
   [selectPageUris, selectReferencedPageIds],
   (uriByPageId, referencedPageIds): PageFile | undefined =>

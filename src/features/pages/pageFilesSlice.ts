@@ -1,13 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {difference} from 'es-toolkit';
 import type {RootState} from '../../shared/store/types';
 
 /** An in-memory index of the page files on this phone. */
 type PageFilesState = {
   isLoaded: boolean;
   uriByPageId: Record<string, string>;
-  /** Pages in an open form, whose files are needed although they have no row. */
-  draftPageIds: string[];
 };
 
 declare module '../../shared/store/types' {
@@ -19,7 +16,6 @@ declare module '../../shared/store/types' {
 const initialState: PageFilesState = {
   isLoaded: false,
   uriByPageId: {},
-  draftPageIds: [],
 };
 
 export const pageFilesSlice = createSlice({
@@ -42,22 +38,11 @@ export const pageFilesSlice = createSlice({
     pageFileDeleted: (state, {payload}: PayloadAction<string>) => {
       delete state.uriByPageId[payload];
     },
-    draftPageAdded: (state, {payload}: PayloadAction<string>) => {
-      state.draftPageIds.push(payload);
-    },
-    draftPagesReleased: (state, {payload}: PayloadAction<string[]>) => {
-      state.draftPageIds = difference(state.draftPageIds, payload);
-    },
   },
 });
 
-export const {
-  pageFilesLoaded,
-  pageFileStored,
-  pageFileDeleted,
-  draftPageAdded,
-  draftPagesReleased,
-} = pageFilesSlice.actions;
+export const {pageFilesLoaded, pageFileStored, pageFileDeleted} =
+  pageFilesSlice.actions;
 
 export const selectPageUris = (state: RootState): Record<string, string> =>
   state.pageFiles.uriByPageId;

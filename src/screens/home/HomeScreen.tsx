@@ -18,6 +18,7 @@ import {HomeTiles} from '../../widgets/home/HomeTiles';
 import {PausedBanner} from '../../widgets/medicines/PausedBanner';
 import {RecentChangeBanner} from '../../widgets/medicines/RecentChangeBanner';
 import {ScheduleConflictBanner} from '../../widgets/medicines/ScheduleConflictBanner';
+import {UnsavedPagesBanner} from '../../widgets/records/UnsavedPagesBanner';
 import {NotificationsBanner} from '../../widgets/reminders/NotificationsBanner';
 import {TimeZoneQuestion} from '../../widgets/reminders/TimeZoneQuestion';
 import {BackupBanner} from '../../widgets/sync/BackupBanner';
@@ -60,6 +61,7 @@ export const HomeScreen = (): ReactNode => {
             }
           />
           <PeerDeliveryBanner member={data.member} />
+          <UnsavedPagesBanner data={data} />
           <AsNeededSection data={data} />
           <FirstRecordButton data={data} />
           <HomeTiles data={data} />

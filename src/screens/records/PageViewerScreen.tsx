@@ -12,12 +12,14 @@ export const PageViewerScreen = ({
 }: ScreenProps<'PageViewer'>): ReactNode => {
   const {memberId, recordId, pageIndex: requestedIndex = 0} = route.params;
   const data = useAppSelector(state => selectMemberData(state, memberId));
+  const record = data?.records[recordId];
   const pages = data ? listRecordPages(data, recordId) : [];
   // Another phone can remove pages while the viewer is open.
   const pageIndex = Math.min(requestedIndex, pages.length - 1);
   const page = pages[pageIndex];
-  return page ? (
+  return record && page ? (
     <PageViewer
+      recordTitle={record.title}
       page={page}
       pageIndex={pageIndex}
       pages={pages}

@@ -13,7 +13,7 @@ export const RecordFormScreen = ({
 }: ScreenProps<'RecordForm'>): ReactNode => {
   const {t} = useTranslation('records');
   const showToast = useToast();
-  const {memberId, recordId} = route.params;
+  const {memberId, recordId, draftId} = route.params;
   const data = useAppSelector(state => selectMemberData(state, memberId));
   const record = recordId ? data?.records[recordId] : undefined;
   if (!data || (recordId && !record)) {
@@ -29,5 +29,12 @@ export const RecordFormScreen = ({
     showToast({tone: 'success', message: t('form.saved')});
   };
 
-  return <RecordForm data={data} record={record} onSaved={showSavedRecord} />;
+  return (
+    <RecordForm
+      data={data}
+      record={record}
+      resumedDraftId={draftId}
+      onSaved={showSavedRecord}
+    />
+  );
 };

@@ -11,6 +11,7 @@ import {useAppSelector} from '../../shared/store/hooks';
 import {Button, EmptyState, Screen, Skeleton} from '../../shared/ui';
 import {MemberScreenTitle} from '../../widgets/members/MemberScreenTitle';
 import {RecordList} from '../../widgets/records/RecordList';
+import {UnsavedPagesBanner} from '../../widgets/records/UnsavedPagesBanner';
 
 type RecordsScreenProps = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, 'Records'>,
@@ -33,22 +34,25 @@ export const RecordsScreen = ({
 
   const memberId = data.member.id;
   const openForm = () => navigation.navigate('RecordForm', {memberId});
-  const title = (
-    <MemberScreenTitle title={t('common:tabs.Records')} member={data.member}>
-      <Button
-        size="compact"
-        icon={Plus}
-        label={t('common:actions.add')}
-        accessibilityLabel={t('list.add')}
-        onPress={openForm}
-      />
-    </MemberScreenTitle>
+  const header = (
+    <>
+      <MemberScreenTitle title={t('common:tabs.Records')} member={data.member}>
+        <Button
+          size="compact"
+          icon={Plus}
+          label={t('common:actions.add')}
+          accessibilityLabel={t('list.add')}
+          onPress={openForm}
+        />
+      </MemberScreenTitle>
+      <UnsavedPagesBanner data={data} />
+    </>
   );
 
   if (listRecords(data).length === 0) {
     return (
       <Screen>
-        {title}
+        {header}
         <EmptyState
           icon={FolderHeart}
           color="amber"
@@ -70,7 +74,7 @@ export const RecordsScreen = ({
       <RecordList
         key={memberId}
         data={data}
-        title={title}
+        header={header}
         type={route.params?.type ?? null}
         onTypeChange={type => navigation.setParams({type: type ?? undefined})}
       />

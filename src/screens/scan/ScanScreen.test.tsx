@@ -61,6 +61,16 @@ test.each(['denied', 'unavailable'] as const)(
   },
 );
 
+test('saves a photo from the library when the camera is denied', async () => {
+  const {services, listMimeTypes} = await openScan('denied');
+  services.filePicker.selection = [{name: 'photo.png', bytes: PNG_BYTES}];
+
+  await pressControl('Choose photos');
+  await pressControl('Done');
+
+  expect(listMimeTypes()).toEqual(['image/png']);
+});
+
 test('Retake replaces the last photo', async () => {
   const {services, listMimeTypes} = await openScan();
   await pressControl('Take the photo');

@@ -13,7 +13,7 @@ export const ScanScreen = ({
 }: ScreenProps<'Scan'>): ReactNode => {
   const {t} = useTranslation('records');
   const showToast = useToast();
-  const {memberId} = route.params;
+  const {memberId, draftId} = route.params;
   const data = useAppSelector(state => selectMemberData(state, memberId));
 
   const openMedicineForm = (recordId: string) => {
@@ -24,6 +24,7 @@ export const ScanScreen = ({
   return data ? (
     <PrescriptionScanner
       member={data.member}
+      resumedDraftId={draftId}
       onClose={navigation.goBack}
       onSaved={openMedicineForm}
     />

@@ -1,4 +1,5 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,11 +9,13 @@ import {Button, EmptyState} from '../../shared/ui';
 type CameraBlockedCardProps = {
   state: 'denied' | 'unavailable';
   onAttachFile: () => void;
+  onChoosePhotos: () => void;
 };
 
 export const CameraBlockedCard = ({
   state,
   onAttachFile,
+  onChoosePhotos,
 }: CameraBlockedCardProps): ReactNode => {
   const {t} = useTranslation(['pages', 'common']);
   return (
@@ -33,6 +36,12 @@ export const CameraBlockedCard = ({
         icon={Paperclip}
         label={t('sources.documents')}
         onPress={onAttachFile}
+      />
+      <Button
+        variant="secondary"
+        icon={Images}
+        label={t('sources.photos')}
+        onPress={onChoosePhotos}
       />
     </EmptyState>
   );

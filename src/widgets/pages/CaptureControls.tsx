@@ -26,7 +26,7 @@ export const CaptureControls = ({
   const {t} = useTranslation(['pages', 'common']);
   return (
     <>
-      <Text aria-live="polite" color="textOnGradient" align="center">
+      <Text color="textOnGradient" align="center">
         {t(hasCaptureFailed ? 'camera.captureFailed' : 'camera.hint')}
       </Text>
       <Row>

@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 import type {FileRefusal} from '../../features/pages/importPages';
 import {Banner, Button, Text} from '../../shared/ui';
 
@@ -11,6 +12,16 @@ export const FileRefusalBanner = ({
   onDismiss,
 }: FileRefusalBannerProps): ReactNode => {
   const {t} = useTranslation('pages');
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (refusals.length > 0) {
+      AccessibilityInfo.announceForAccessibility(
+        t('refusals.title', {count: refusals.length}),
+      );
+    }
+  }, [refusals, t]);
+
   return (
     refusals.length > 0 && (
       <Banner

@@ -1,8 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useServices} from '../../shared/services/Services';
-import {Button} from '../../shared/ui';
+import {Button, DoubleTapGuard, layoutStyles} from '../../shared/ui';
 import {CameraBlockedCard} from './CameraBlockedCard';
 import {CaptureControls} from './CaptureControls';
 import {CapturedPage} from './CapturedPage';
@@ -16,6 +17,8 @@ import type {PageDraft} from './usePageDraft';
 type PageCameraProps = {
   title: string;
   draft: PageDraft;
+  /** Starts with the review of the draft's last page, if it has one. */
+  opensOnLastPage?: boolean;
   onClose: () => void;
   onDone: () => void;
 };
@@ -24,6 +27,7 @@ type PageCameraProps = {
 export const PageCamera = ({
   title,
   draft,
+  opensOnLastPage,
   onClose,
   onDone,
 }: PageCameraProps): ReactNode => {
@@ -32,7 +36,9 @@ export const PageCamera = ({
   const camera = usePageCamera();
   const isFocused = useIsFocused();
   const pageCount = draft.pages.length;
-  const [acceptedPageCount, setAcceptedPageCount] = useState(pageCount);
+  const [acceptedPageCount, setAcceptedPageCount] = useState(
+    opensOnLastPage ? 0 : pageCount,
+  );
 
   const {state} = camera.status;
   const pageInReview =
@@ -44,6 +50,8 @@ export const PageCamera = ({
   });
 
   const attachFile = () => draft.addFiles(() => filePicker.pickDocuments());
+  const choosePhotos = () =>
+    draft.addFiles(maxCount => filePicker.pickPhotos(maxCount));
 
   // Finishing during a capture would leave that page out.
   const finishCapture = () => {
@@ -52,7 +60,7 @@ export const PageCamera = ({
     }
   };
 
-  const renderFooter = () => {
+  const renderControls = () => {
     if (pageInReview) {
       return (
         <CaptureReviewActions
@@ -87,11 +95,19 @@ export const PageCamera = ({
     );
   };
 
+  // Done appears where the shutter and Add page were, so a double tap would end the scan.
+  const controls = renderControls();
+  const footer = controls && (
+    <DoubleTapGuard key={pageInReview?.id}>
+      <View style={layoutStyles.stack}>{controls}</View>
+    </DoubleTapGuard>
+  );
+
   // CameraView stays mounted while blocked, so that it notices a permission granted in Settings.
   return (
     <DarkScreen
       title={pageCount > 0 ? pageLabel : title}
-      footer={renderFooter()}
+      footer={footer}
       onClose={onClose}
     >
       <CameraView
@@ -109,7 +125,11 @@ export const PageCamera = ({
             onDismiss={draft.dismissRefusals}
           />
           {isBlocked && (
-            <CameraBlockedCard state={state} onAttachFile={attachFile} />
+            <CameraBlockedCard
+              state={state}
+              onAttachFile={attachFile}
+              onChoosePhotos={choosePhotos}
+            />
           )}
         </DarkScreenMessage>
       )}

@@ -12,11 +12,15 @@ import {DarkScreenMessage} from './DarkScreen';
 import {ZoomableImage, type ZoomableImageProps} from './ZoomableImage';
 
 type PageContentProps = Omit<ZoomableImageProps, 'onError'> &
-  Pick<RecordPage, 'mimeType'>;
+  Pick<RecordPage, 'mimeType'> & {
+    /** Shown when the file is locked or damaged. */
+    errorAction?: ReactNode;
+  };
 
 /** Shows one file. Give it the page's id as `key` where the page can change. */
 export const PageContent = ({
   mimeType,
+  errorAction,
   ...imageProps
 }: PageContentProps): ReactNode => {
   const {t} = useTranslation(['pages', 'common']);
@@ -32,7 +36,9 @@ export const PageContent = ({
           color="amber"
           title={t(`viewer.${error}Title`)}
           message={t(`viewer.${error}Message`)}
-        />
+        >
+          {errorAction}
+        </EmptyState>
       </DarkScreenMessage>
     );
   }

@@ -13,6 +13,7 @@ import {IconButton, Row} from '../../shared/ui';
 import {DarkScreen} from './DarkScreen';
 import {MissingPageMessage} from './MissingPageMessage';
 import {PageContent} from './PageContent';
+import {SharePagesButton} from './SharePagesButton';
 import {usePrioritizedPages} from './usePrioritizedPages';
 import {MAX_ZOOM, MIN_ZOOM, ZOOM_STEP} from './zoomLevels';
 
@@ -24,6 +25,7 @@ const PAGE_OFFSETS: Record<SwipeDirection, number> = {
 };
 
 type PageViewerProps = {
+  recordTitle: string;
   page: RecordPage;
   pageIndex: number;
   pages: RecordPage[];
@@ -32,6 +34,7 @@ type PageViewerProps = {
 };
 
 export const PageViewer = ({
+  recordTitle,
   page,
   pageIndex,
   pages,
@@ -112,6 +115,13 @@ export const PageViewer = ({
           zoom={zoom}
           onZoomChange={setZoom}
           onSwipe={handleSwipe}
+          errorAction={
+            <SharePagesButton
+              title={recordTitle}
+              pages={[page]}
+              label={t('viewer.openElsewhere')}
+            />
+          }
         />
       ) : (
         <MissingPageMessage page={page} />

@@ -7,12 +7,17 @@ import type {RecordPage} from '../../shared/api/types';
 import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
 import {Button, layoutStyles, useToast} from '../../shared/ui';
 
-type SharePagesButtonProps = {title: string; pages: RecordPage[]};
+type SharePagesButtonProps = {
+  title: string;
+  pages: RecordPage[];
+  label?: string;
+};
 
 /** Renders nothing while none of `pages` is on this phone. */
 export const SharePagesButton = ({
   title,
   pages,
+  label,
 }: SharePagesButtonProps): ReactNode => {
   const {t} = useTranslation('pages');
   const dispatch = useAppDispatch();
@@ -34,16 +39,16 @@ export const SharePagesButton = ({
     }
   };
 
+  const defaultLabel =
+    availableCount === pages.length
+      ? t('share.all')
+      : t('share.partial', {availableCount, pageCount: pages.length});
   return (
     availableCount > 0 && (
       <Button
         variant="secondary"
         icon={Share}
-        label={
-          availableCount === pages.length
-            ? t('share.all')
-            : t('share.partial', {availableCount, pageCount: pages.length})
-        }
+        label={label ?? defaultLabel}
         isLoading={isSharing}
         onPress={openShareSheet}
         style={layoutStyles.grow}

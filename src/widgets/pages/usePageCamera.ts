@@ -1,4 +1,6 @@
 import {useRef, useState, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 import type {
   CameraHandle,
   CameraStatus,
@@ -18,6 +20,7 @@ export type PageCameraState = {
 };
 
 export const usePageCamera = (): PageCameraState => {
+  const {t} = useTranslation('pages');
   const {crashReporter} = useServices();
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>({state: 'starting'});
@@ -32,6 +35,7 @@ export const usePageCamera = (): PageCameraState => {
     } catch (error) {
       crashReporter.reportError(error);
       setHasCaptureFailed(true);
+      AccessibilityInfo.announceForAccessibility(t('camera.captureFailed'));
       return [];
     }
   };

@@ -1,14 +1,21 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
+import {v4 as createUuid} from 'uuid';
 import {
   importPages,
   MAX_PAGE_COUNT,
-  releaseDraftPages,
   type FileRefusal,
 } from '../../features/pages/importPages';
+import {
+  draftPageRemoved,
+  selectStoredDraftPages,
+  type DraftForm,
+} from '../../features/pages/pageDraftsSlice';
 import type {DraftPage} from '../../features/records/saveRecord';
 import type {PickedFile} from '../../shared/services/fileServices';
-import {useAppDispatch} from '../../shared/store/hooks';
+import {commitAction} from '../../shared/store/commitAction';
+import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
 import {useSaveAction} from '../../shared/ui';
+import {useDiscardDraftOnLeave} from './useDiscardDraftOnLeave';
 
 export type PageDraft = {
   pages: DraftPage[];
@@ -23,36 +30,51 @@ export type PageDraft = {
   movePage: (page: DraftPage, targetIndex: number) => void;
 };
 
-/** Holds a form's pages. The files of unsaved ones are deleted when the form closes. */
-export const usePageDraft = (initialPages: DraftPage[] = []): PageDraft => {
-  const dispatch = useAppDispatch();
-  const {runSave, isSaving} = useSaveAction();
-  const [pages, setPages] = useState(initialPages);
-  const [refusals, setRefusals] = useState<FileRefusal[]>([]);
-  const [importedPageIds] = useState(() => new Set<string>());
+type PageDraftOptions = Omit<DraftForm, 'draftId'> & {
+  /** Adds the pages that an earlier form left unsaved. */
+  resumedDraftId: string | undefined;
+  savedPages?: DraftPage[];
+};
 
-  useEffect(
-    () => () => {
-      if (importedPageIds.size > 0) {
-        dispatch(releaseDraftPages([...importedPageIds]));
-      }
-    },
-    [dispatch, importedPageIds],
-  );
+const UNREADABLE_FILE: PickedFile = {name: null, temporaryUri: null};
+
+/** Holds a form's pages. The files of unsaved ones are deleted when the user leaves the form. */
+export const usePageDraft = ({
+  resumedDraftId,
+  savedPages = [],
+  ...form
+}: PageDraftOptions): PageDraft => {
+  const dispatch = useAppDispatch();
+  const importAction = useSaveAction();
+  const removeAction = useSaveAction();
+  const [draftId] = useState(() => resumedDraftId ?? createUuid());
+  const storedEntries = useAppSelector(selectStoredDraftPages);
+  const [pages, setPages] = useState(() => [
+    ...savedPages,
+    ...storedEntries
+      .filter(entry => entry.draftId === draftId)
+      .map(entry => entry.page),
+  ]);
+  const [refusals, setRefusals] = useState<FileRefusal[]>([]);
+  useDiscardDraftOnLeave(draftId);
 
   const addFiles: PageDraft['addFiles'] = pickFiles =>
-    runSave(async () => {
+    importAction.runSave(async () => {
       const maxCount = MAX_PAGE_COUNT - pages.length;
+      // A picker's error is shown as a refusal, since the camera's modal would cover a toast.
+      const files = await pickFiles(maxCount).catch(() => [UNREADABLE_FILE]);
       const result = await dispatch(
-        importPages(await pickFiles(maxCount), maxCount),
+        importPages({...form, draftId}, files, maxCount),
       );
-      result.pages.forEach(page => importedPageIds.add(page.id));
       setPages(currentPages => [...currentPages, ...result.pages]);
       setRefusals(result.refusals);
     });
 
   const removePage = (pageId: string) =>
-    setPages(currentPages => currentPages.filter(({id}) => id !== pageId));
+    removeAction.runSave(async () => {
+      setPages(currentPages => currentPages.filter(({id}) => id !== pageId));
+      await dispatch(commitAction(draftPageRemoved(pageId)));
+    });
 
   const movePage = (page: DraftPage, targetIndex: number) =>
     setPages(currentPages => {
@@ -66,7 +88,7 @@ export const usePageDraft = (initialPages: DraftPage[] = []): PageDraft => {
     refusals,
     dismissRefusals: () => setRefusals([]),
     isFull: pages.length >= MAX_PAGE_COUNT,
-    isImporting: isSaving,
+    isImporting: importAction.isSaving,
     addFiles,
     removePage,
     movePage,

@@ -10,12 +10,14 @@ import {usePageDraft} from '../pages/usePageDraft';
 
 type PrescriptionScannerProps = {
   member: Member;
+  resumedDraftId: string | undefined;
   onClose: () => void;
   onSaved: (recordId: string) => void;
 };
 
 export const PrescriptionScanner = ({
   member,
+  resumedDraftId,
   onClose,
   onSaved,
 }: PrescriptionScannerProps): ReactNode => {
@@ -23,7 +25,11 @@ export const PrescriptionScanner = ({
   const dispatch = useAppDispatch();
   const {forLabel} = useMemberLabels(member);
   const {runSave} = useSaveAction();
-  const draft = usePageDraft();
+  const draft = usePageDraft({
+    memberId: member.id,
+    source: 'scan',
+    resumedDraftId,
+  });
   const {allowLeaving} = useLeaveConfirmation(draft.pages.length > 0);
 
   const savePrescription = async () => {
@@ -38,6 +44,7 @@ export const PrescriptionScanner = ({
     <PageCamera
       title={forLabel ?? t('types.prescription')}
       draft={draft}
+      opensOnLastPage
       onClose={onClose}
       onDone={() => runSave(savePrescription)}
     />

@@ -1,5 +1,4 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import {useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
@@ -15,16 +14,12 @@ import {
   type ReadingFormValues,
 } from '../../features/records/recordSchemas';
 import type {LabReading, MedicalRecord} from '../../shared/api/types';
-import {useAppDispatch} from '../../shared/store/hooks';
-import type {AppThunk} from '../../shared/store/types';
 import {
   BackBar,
   Button,
   Screen,
   ScreenTitle,
-  useLeaveConfirmation,
-  useSaveAction,
-  useToast,
+  useSaveAndGoBack,
 } from '../../shared/ui';
 import {useMemberLabels} from '../members/useMemberLabels';
 import {DeleteButton} from './DeleteButton';
@@ -43,12 +38,8 @@ export const ReadingForm = ({
   reading,
 }: ReadingFormProps): ReactNode => {
   const {t} = useTranslation('records');
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const showToast = useToast();
   const memberId = data.member.id;
   const {forLabel, saveLabel} = useMemberLabels(data.member);
-  const {runSave, isSaving} = useSaveAction();
   const [initialReading] = useState(reading);
   const form = useForm<ReadingFormValues>({
     resolver: yupResolver(readingSchema),
@@ -59,17 +50,10 @@ export const ReadingForm = ({
       takenOn: reading?.takenOn ?? record.recordDate,
     },
   });
-  const {allowLeaving} = useLeaveConfirmation(form.formState.isDirty);
-
-  const commitAndClose = async (change: AppThunk, message: string) => {
-    await dispatch(change);
-    allowLeaving();
-    navigation.goBack();
-    showToast({tone: 'success', message});
-  };
+  const {saveAndGoBack, isSaving} = useSaveAndGoBack(form.formState.isDirty);
 
   const submitForm = form.handleSubmit(values =>
-    commitAndClose(
+    saveAndGoBack(
       saveReading({memberId, recordId: record.id, values, initialReading}),
       t('readings.saved'),
     ),
@@ -83,7 +67,7 @@ export const ReadingForm = ({
           icon={Check}
           label={saveLabel}
           isLoading={isSaving}
-          onPress={() => runSave(submitForm)}
+          onPress={submitForm}
         />
       }
     >
@@ -99,7 +83,7 @@ export const ReadingForm = ({
           confirmationTitle={t('readings.deleteTitle')}
           confirmationMessage={`${reading.label}, ${formatReading(reading)}`}
           onDelete={() =>
-            commitAndClose(
+            saveAndGoBack(
               deleteReading(memberId, reading.id),
               t('readings.deleted'),
             )

@@ -33,12 +33,14 @@ type RecordFormProps = {
   data: MemberData;
   /** Undefined for a new record. */
   record: MedicalRecord | undefined;
+  resumedDraftId: string | undefined;
   onSaved: (recordId: string) => void;
 };
 
 export const RecordForm = ({
   data,
   record,
+  resumedDraftId,
   onSaved,
 }: RecordFormProps): ReactNode => {
   const {t} = useTranslation('records');
@@ -53,7 +55,13 @@ export const RecordForm = ({
   const [snapshot] = useState(
     record && {record, pages: listRecordPages(data, record.id)},
   );
-  const draft = usePageDraft(snapshot?.pages);
+  const draft = usePageDraft({
+    memberId: member.id,
+    source: 'manual',
+    recordId: record?.id,
+    resumedDraftId,
+    savedPages: snapshot?.pages,
+  });
   const {control, formState, handleSubmit} = useForm<RecordFormValues>({
     resolver: yupResolver(recordSchema),
     defaultValues: {

@@ -21,14 +21,14 @@ import {RecordTypeFilter} from './RecordTypeFilter';
 type RecordListProps = {
   data: MemberData;
   /** Scrolls with the list, above the search field. */
-  title: ReactNode;
+  header: ReactNode;
   type: RecordType | null;
   onTypeChange: (type: RecordType | null) => void;
 };
 
 export const RecordList = ({
   data,
-  title,
+  header,
   type,
   onTypeChange,
 }: RecordListProps): ReactNode => {
@@ -73,7 +73,7 @@ export const RecordList = ({
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={layoutStyles.stack}>
-          {title}
+          {header}
           <RecordSearchField value={query} onChange={setQuery} />
           <RecordTypeFilter
             records={records}

@@ -53,7 +53,12 @@ export const RecordRow = ({
         }
         style={styles.row}
       >
-        <PageThumbnail page={pages[0]} color={recordTypeColors[record.type]} />
+        <View style={styles.thumbnail}>
+          <PageThumbnail
+            page={pages[0]}
+            color={recordTypeColors[record.type]}
+          />
+        </View>
         <View style={layoutStyles.fill}>
           <Text variant="itemTitle">{record.title}</Text>
           <Text color="textSecondary">{summary}</Text>
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
+  thumbnail: {alignSelf: 'flex-start'},
   // The glyph is much narrower than its box, and large text needs that width.
   chevron: {marginLeft: -spacing.gap, marginRight: -spacing.small},
   row: {
