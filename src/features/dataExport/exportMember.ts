@@ -1,4 +1,3 @@
-import {addListener} from '@reduxjs/toolkit';
 import {ApiError} from '../../shared/api/errors';
 import type {Member} from '../../shared/api/types';
 import {i18n} from '../../shared/i18n';
@@ -6,33 +5,10 @@ import {formatFileName} from '../../shared/services/formatFileName';
 import type {AppThunk, RootState} from '../../shared/store/types';
 import {convertToLocalTime} from '../../shared/time';
 import {selectMemberData, selectMutationQueue} from '../entities/selectors';
-import {selectTransferQueue} from '../pages/transferQueue';
+import {waitForUploads} from '../pages/waitForUploads';
 import {retryBackup} from '../sync/backupStatus';
 
 const HTTP_OK = 200;
-
-/** Also resolves when the uploads fail or the phone goes offline, since both empty the queue. */
-const waitForUploads =
-  (memberId: string): AppThunk =>
-  async (dispatch, getState) => {
-    const isUploading = () =>
-      selectTransferQueue(getState()).some(
-        page => page.memberId === memberId && page.storageKey === null,
-      );
-    if (isUploading()) {
-      await new Promise<void>(resolve =>
-        dispatch(
-          addListener({
-            predicate: () => !isUploading(),
-            effect: (_action, {unsubscribe}) => {
-              unsubscribe();
-              resolve();
-            },
-          }),
-        ),
-      );
-    }
-  };
 
 /** False also for a page that another phone has not uploaded yet. */
 const selectIsMemberBackedUp = (state: RootState, memberId: string): boolean =>

@@ -1,4 +1,5 @@
 import {createTestStore} from '../../../test/createTestStore';
+import {createJpegHeader} from '../../../test/factories/createJpegHeader';
 import {
   createBytes,
   HEIC_BYTES,
@@ -31,6 +32,22 @@ test('imports a PDF with a byte order mark and blank lines before its signature'
   });
 
   expect(pages).toMatchObject([{mimeType: 'application/pdf'}]);
+});
+
+test.each([
+  ['converts a sideways JPEG', {orientation: 6}, 1],
+  ['converts a JPEG with a GPS position', {hasLocation: true}, 1],
+  ['does not convert an upright JPEG', {}, 0],
+])('%s', async (_name, exif, expectedCount) => {
+  const setup = await createTestStore();
+  const convertToJpeg = jest.spyOn(
+    setup.services.pageFileStorage,
+    'convertToJpeg',
+  );
+
+  await importFiles(setup, {'photo.jpg': createJpegHeader(exif)});
+
+  expect(convertToJpeg).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('accepts a file of exactly 20 MB', async () => {

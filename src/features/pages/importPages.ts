@@ -8,7 +8,12 @@ import type {AppThunk} from '../../shared/store/types';
 import type {DraftPage} from '../records/saveRecord';
 import {draftPageAdded, type DraftForm} from './pageDraftsSlice';
 import {storePageFile} from './pageFiles';
-import {detectMimeType, FILE_HEADER_BYTES} from './pageFileTypes';
+import {
+  detectMimeType,
+  FILE_HEADER_BYTES,
+  type DetectedMimeType,
+} from './pageFileTypes';
+import {EXIF_HEADER_BYTES, parseExif, UPRIGHT_ORIENTATION} from './parseExif';
 
 export const MAX_PAGE_COUNT = 20;
 const MAX_PAGE_BYTES = 20 * 1024 * 1024;
@@ -20,7 +25,13 @@ export type FileRefusal = {name: string | null; reason: RefusalReason};
 
 type ImportResult = {pages: DraftPage[]; refusals: FileRefusal[]};
 
-const inspectFile = async (storage: PageFileStorage, uri: string) => {
+type Inspection =
+  RefusalReason | {mimeType: DetectedMimeType; sizeBytes: number};
+
+const inspectFile = async (
+  storage: PageFileStorage,
+  uri: string,
+): Promise<Inspection> => {
   const sizeBytes = await storage.getFileSize(uri);
   if (sizeBytes === 0) {
     return 'empty';
@@ -34,6 +45,25 @@ const inspectFile = async (storage: PageFileStorage, uri: string) => {
   return mimeType ? {mimeType, sizeBytes} : 'unsupportedType';
 };
 
+const hasRotationOrLocation = async (storage: PageFileStorage, uri: string) => {
+  const exif = parseExif(await storage.readFileHeader(uri, EXIF_HEADER_BYTES));
+  return exif.orientation !== UPRIGHT_ORIENTATION || exif.hasLocation;
+};
+
+/** Converts at most once, whatever the conversion returns. */
+const prepareFile = async (storage: PageFileStorage, uri: string) => {
+  const inspection = await inspectFile(storage, uri);
+  const needsConversion =
+    typeof inspection !== 'string' &&
+    (inspection.mimeType === 'image/heic' ||
+      (await hasRotationOrLocation(storage, uri)));
+  if (!needsConversion) {
+    return {uri, inspection};
+  }
+  const jpegUri = await storage.convertToJpeg(uri);
+  return {uri: jpegUri, inspection: await inspectFile(storage, jpegUri)};
+};
+
 const importFile =
   (
     form: DraftForm,
@@ -44,22 +74,25 @@ const importFile =
     if (temporaryUri === null) {
       return 'unreadable';
     }
-    const inspection = isRecordFull
-      ? 'tooManyPages'
-      : await inspectFile(pageFileStorage, temporaryUri);
+    const refuseFile = async (uri: string, reason: RefusalReason) => {
+      await pageFileStorage.deleteFile(uri);
+      return reason;
+    };
+    if (isRecordFull) {
+      return refuseFile(temporaryUri, 'tooManyPages');
+    }
+    const {uri, inspection} = await prepareFile(pageFileStorage, temporaryUri);
     if (typeof inspection === 'string') {
-      await pageFileStorage.deleteFile(temporaryUri);
-      return inspection;
+      return refuseFile(uri, inspection);
     }
     const {mimeType, sizeBytes} = inspection;
     if (mimeType === 'image/heic') {
-      const jpegUri = await pageFileStorage.convertToJpeg(temporaryUri);
-      return dispatch(importFile(form, jpegUri, isRecordFull));
+      return refuseFile(uri, 'unsupportedType');
     }
     const page = {id: createUuid(), mimeType, sizeBytes};
     // Precedes the file, which would otherwise be deleted as unreferenced.
     await dispatch(commitAction(draftPageAdded({...form, page})));
-    await dispatch(storePageFile(page, temporaryUri));
+    await dispatch(storePageFile(page, uri));
     return page;
   };
 

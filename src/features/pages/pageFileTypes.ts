@@ -1,7 +1,7 @@
 import type {RecordPage} from '../../shared/api/types';
 
 type PageMimeType = RecordPage['mimeType'];
-type DetectedMimeType = PageMimeType | 'image/heic';
+export type DetectedMimeType = PageMimeType | 'image/heic';
 
 export const FILE_EXTENSIONS: Record<PageMimeType, string> = {
   'image/jpeg': '.jpg',

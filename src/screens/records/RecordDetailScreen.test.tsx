@@ -19,6 +19,8 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 import type {MemberSeed} from '../../../test/seedAccount';
+import {sessionExpired} from '../../features/account/accountSlice';
+import {commitAction} from '../../shared/store/commitAction';
 
 const openSeededRecord = async (seed: MemberSeed) => {
   const app = await renderApp({members: [seed]});
@@ -139,6 +141,34 @@ describe('viewer', () => {
     await pressControl(/^Page 1/);
 
     expect(screen.getByText('This PDF is locked')).toBeOnTheScreen();
+  });
+
+  test('shares a locked PDF with another app', async () => {
+    const {services} = await openScannedRecord({first: PDF_BYTES});
+    services.pdfResult.error = 'locked';
+    await pressControl(/^Page 1/);
+
+    await pressControl('Open in another app');
+
+    expect(services.fileSharer.sharedFiles).toMatchObject([{bytes: PDF_BYTES}]);
+  });
+
+  test('shows a stored page offline with an expired session', async () => {
+    const {store} = await openScannedRecord();
+    await act(() => store.dispatch(commitAction(sessionExpired())));
+
+    await pressControl(/^Page 1/);
+
+    expect(screen.getByRole('img', {name: 'Photo'})).toBeOnTheScreen();
+  });
+
+  test('offers sign-in for a page that an expired session cannot download', async () => {
+    const {store} = await openRecord({pages: [{storageKey: 'key'}]});
+    await act(() => store.dispatch(commitAction(sessionExpired())));
+
+    await pressControl(/^Page 1/);
+
+    expect(screen.getByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
   });
 
   test('explains a page that another phone has not uploaded', async () => {

@@ -10,7 +10,7 @@ export interface PageFileStorage {
   getFileSize(uri: string): Promise<number>;
   /** Reads up to `byteCount` bytes from the start of a file that is not empty. */
   readFileHeader(uri: string, byteCount: number): Promise<Uint8Array>;
-  /** Replaces a temporary image with a temporary JPEG and resolves to its URI. */
+  /** Replaces a temporary image with an upright JPEG that has no location, and resolves to its URI. */
   convertToJpeg(temporaryUri: string): Promise<string>;
   /** Moves a temporary file into storage atomically and resolves to its new URI. */
   storeFile(temporaryUri: string, name: string): Promise<string>;

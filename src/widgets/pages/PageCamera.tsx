@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useServices} from '../../shared/services/Services';
 import {Button, DoubleTapGuard, layoutStyles} from '../../shared/ui';
 import {CameraBlockedCard} from './CameraBlockedCard';
@@ -98,8 +97,8 @@ export const PageCamera = ({
   // Done appears where the shutter and Add page were, so a double tap would end the scan.
   const controls = renderControls();
   const footer = controls && (
-    <DoubleTapGuard key={pageInReview?.id}>
-      <View style={layoutStyles.stack}>{controls}</View>
+    <DoubleTapGuard key={pageInReview?.id} style={layoutStyles.stack}>
+      {controls}
     </DoubleTapGuard>
   );
 
