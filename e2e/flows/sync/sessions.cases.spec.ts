@@ -25,7 +25,11 @@ const createExpiredDevice = async (email = createUniqueEmail()) => {
   const temporaryUri =
     device.services.pageFileStorage.createTemporaryFile(JPEG_BYTES);
   const {pages} = await device.store.dispatch(
-    importPages([{name: null, temporaryUri}], 1),
+    importPages(
+      {draftId: 'draft', memberId: device.data.member.id, source: 'scan'},
+      [{name: null, temporaryUri}],
+      1,
+    ),
   );
   await device.store.dispatch(
     addScannedPrescription(device.data.member, pages),
