@@ -1,7 +1,6 @@
 import {
   difference,
   groupBy,
-  identity,
   keyBy,
   pick,
   sortBy,
@@ -17,8 +16,10 @@ import {
   type MemberData,
 } from '../../features/entities/memberData';
 
-// A table is stored in partitions, and answers in one for each date. This keeps each value far
-// below Android's limit of about 2 MB, and a tap rewrites only the partitions that it changed.
+// A table is stored in partitions. This keeps each value far below Android's limit of about 2 MB,
+// and a tap rewrites only the partitions that it changed. Their number is fixed, because Android 11
+// and older allow 999 keys in a transaction: a member has at most 463 and the queue 50, and
+// replacing a member writes two members and the queue.
 //
 //   members/<id>/header                 member and pull state, or null once removed
 //   members/<id>/<table>/<partition>
@@ -44,13 +45,17 @@ const TABLE_NAMES = [
   'labReadings',
 ] as const;
 
-const MUTATIONS_PER_PARTITION = 10;
+const QUEUE_BLOCK_LENGTH = 10;
+const QUEUE_PARTITION_COUNT = 50;
 
 /** The first hex digit of a UUID gives 16 partitions. */
 const getIdPartition = (id: string): string => id.charAt(0);
 
+/** The month and day give 366 partitions. */
+const getDatePartition = (localDate: string): string => localDate.slice(5);
+
 const getQueuePartition = ({sequenceNumber}: QueuedMutation): number =>
-  Math.floor(sequenceNumber / MUTATIONS_PER_PARTITION);
+  Math.floor(sequenceNumber / QUEUE_BLOCK_LENGTH) % QUEUE_PARTITION_COUNT;
 
 const listChangedPartitions = (
   tablePath: string,
@@ -85,7 +90,7 @@ const listChangedMemberEntries = (
   const entries = TABLE_NAMES.flatMap(tableName =>
     listChangedPartitions(
       `members/${memberId}/${tableName}`,
-      tableName === 'doseEventsByDate' ? identity : getIdPartition,
+      tableName === 'doseEventsByDate' ? getDatePartition : getIdPartition,
       previous?.[tableName],
       next?.[tableName],
     ),

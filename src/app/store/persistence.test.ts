@@ -3,10 +3,19 @@ import {
   getMemberData,
   startStore,
 } from '../../../test/createTestStore';
-import {MEMBER_ID, USER_ID} from '../../../test/factories/accounts';
+import {
+  createMemberData,
+  MEMBER_ID,
+  USER_ID,
+} from '../../../test/factories/accounts';
+import {createDoseHistory} from '../../../test/factories/doseHistory';
 import {createMedicineMutations} from '../../../test/factories/medicines';
 import {answerDoses} from '../../features/doses/answerDoses';
-import {memberDeleted} from '../../features/entities/entitiesSlice';
+import {
+  memberDeleted,
+  memberReplaced,
+} from '../../features/entities/entitiesSlice';
+import type {Mutation} from '../../shared/api/types';
 import {commitAction} from '../../shared/store/commitAction';
 
 const takeDoses = (localDate: string) =>
@@ -35,7 +44,7 @@ test('writes an answer and its queued mutation in one transaction', async () => 
 
   expect(setMany).toHaveBeenCalledWith(
     expect.objectContaining({
-      [`users/${USER_ID}/members/${MEMBER_ID}/doseEventsByDate/2027-02-01`]:
+      [`users/${USER_ID}/members/${MEMBER_ID}/doseEventsByDate/02-01`]:
         expect.stringContaining('"taken"'),
       [`users/${USER_ID}/mutationQueue/0`]: expect.stringContaining('"taken"'),
     }),
@@ -53,8 +62,36 @@ test('rewrites only the dose partition that changed', async () => {
     Object.keys(entries),
   );
   expect(writtenKeys.filter(key => key.includes('doseEventsByDate'))).toEqual([
-    `users/${USER_ID}/members/${MEMBER_ID}/doseEventsByDate/2027-02-21`,
+    `users/${USER_ID}/members/${MEMBER_ID}/doseEventsByDate/02-21`,
   ]);
+});
+
+test('replaces a member with five years of unsent answers within Android’s 999 keys', async () => {
+  const mutations = createMedicineMutations();
+  const answers = createDoseHistory(
+    createMemberData(mutations),
+    '2027-02-01',
+    Date.parse('2032-02-01'),
+  ).map((row): Mutation => ({
+    operation: 'create',
+    entityType: 'doseEvents',
+    row,
+  }));
+  const {store, services} = await createTestStore({
+    mutations: [...mutations, ...answers],
+  });
+  const setMany = jest.spyOn(services.keyValueStorage, 'setMany');
+
+  await store.dispatch(
+    commitAction(
+      memberReplaced({memberId: MEMBER_ID, replacedByMemberId: 'copy'}),
+    ),
+  );
+
+  const keyCounts = setMany.mock.calls.map(
+    ([entries]) => Object.keys(entries).length,
+  );
+  expect(Math.max(...keyCounts)).toBeLessThanOrEqual(999);
 });
 
 test('leaves the state unchanged when the write fails', async () => {

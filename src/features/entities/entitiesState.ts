@@ -2,7 +2,7 @@ import type {MemberProfile, Mutation, Schemas} from '../../shared/api/types';
 import type {MutationSubject} from './getMutationSubject';
 import type {MemberData} from './memberData';
 
-export type MemberMutation =
+type MemberMutation =
   | {operation: 'createMember'; profile: MemberProfile}
   | {operation: 'deleteMember'};
 

@@ -1,5 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {groupBy, sortBy, sumBy} from 'es-toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
 import type {DoseEvent, StockEntry} from '../../shared/api/types';
 import {
   getAnswerTime,

@@ -6,7 +6,7 @@ import {describeSchedule} from '../medicines/describeSchedule';
 import {formatDose} from '../medicines/formatDose';
 import {formatReading} from '../records/readingValue';
 
-export type MutationDetail = {label: string; value: string};
+type MutationDetail = {label: string; value: string};
 
 const t = i18n.getFixedT(null, 'sync');
 

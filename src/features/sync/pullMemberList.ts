@@ -42,6 +42,7 @@ const listRemovalActions = (
   return [
     memberNotificationsChanged({memberId: copy.id, isEnabled}),
     memberReplaced({memberId, replacedByMemberId: copy.id}),
+    membersReceived([copy]),
     ...(isSelected ? [memberSelected(copy.id)] : []),
   ];
 };
@@ -51,11 +52,12 @@ export const pullMemberList = async (run: SyncRun): Promise<void> => {
   const {members, removals} = getResponseData(
     await run.getClient().GET('/members'),
   );
-  await run.commit(state => {
-    const localMemberIds = listLocalMemberIds(state);
-    const removalActions = removals
-      .filter(removal => localMemberIds.includes(removal.memberId))
-      .flatMap(removal => listRemovalActions(state, removal, members));
-    return [...removalActions, membersReceived(members)];
-  });
+  const localMemberIds = listLocalMemberIds(run.getState());
+  // One commit each keeps a transaction within Android's limit on keys.
+  for (const removal of removals) {
+    if (localMemberIds.includes(removal.memberId)) {
+      await run.commit(state => listRemovalActions(state, removal, members));
+    }
+  }
+  await run.commit(() => [membersReceived(members)]);
 };

@@ -18,7 +18,7 @@ const DATE_PATTERNS = {
   month: {dayFirst: 'MMMM yyyy', monthFirst: 'MMMM yyyy'},
 };
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 export type DateTimeFormatter = {
   /** "8:00 AM" with a no-break space, or "08:00". */

@@ -8,7 +8,7 @@ export type LocalDate = string;
 /** Both ends are inclusive. */
 export type DateRange = {startDate: LocalDate; endDate: LocalDate};
 
-export type DateParts = {year: number; month: number; day: number};
+type DateParts = {year: number; month: number; day: number};
 
 const formatUtcDate = (instant: number): LocalDate =>
   new Date(instant).toISOString().slice(0, 10);
