@@ -2,8 +2,12 @@ import {expect, test} from '@playwright/test';
 import {memberDeleted} from '../../../src/features/entities/entitiesSlice';
 import {memberNotificationsChanged} from '../../../src/features/members/memberSettingsSlice';
 import {selectAreNotificationsEnabled} from '../../../src/features/members/selectors';
+import {storePageFile} from '../../../src/features/pages/pageFiles';
+import {selectAllPages} from '../../../src/features/pages/selectAllPages';
 import {throwOnError} from '../../../src/shared/api/errors';
 import {commitAction} from '../../../src/shared/store/commitAction';
+import {JPEG_BYTES} from '../../../test/factories/fileContents';
+import {createRecordMutations} from '../../../test/factories/records';
 import type {Device} from './Device';
 import {
   createDevice,
@@ -110,4 +114,29 @@ test('removes the member from an unlinked caregiver’s phone', async () => {
   expect(
     [...caregiver.services.keyValueStorage.values.values()].join(),
   ).not.toMatch(/Mum|Metformin/);
+});
+
+test('backs up an unlinked caregiver’s unsent scan in their own account', async () => {
+  const owner = await createOwnerDevice();
+  const caregiver = await createLinkedDevice(owner, {isPatient: false});
+  const page = {
+    id: crypto.randomUUID(),
+    mimeType: 'image/jpeg',
+    sizeBytes: JPEG_BYTES.length,
+  } as const;
+  caregiver.setOnline(false);
+  await caregiver.commitMutations(createRecordMutations({pages: [page]}));
+  await caregiver.store.dispatch(
+    storePageFile(
+      page,
+      caregiver.services.pageFileStorage.createTemporaryFile(JPEG_BYTES),
+    ),
+  );
+  await unlinkMember(owner);
+
+  await syncDevices(caregiver);
+
+  await expect
+    .poll(() => selectAllPages(caregiver.state))
+    .toMatchObject([{id: page.id, storageKey: expect.any(String)}]);
 });
