@@ -42,10 +42,16 @@ test('ten medicines and a long name', async ({phone}) => {
   await saveSharedPdf(phone, 'Share or print', 'summary-ten-medicines');
 });
 
-test('nothing entered but a name that the font lacks', async ({phone}) => {
+test('nothing entered but a Vietnamese name', async ({phone}) => {
   await phone.launchSeeded({members: [{member: {name: 'Nguyễn Thị Hoa'}}]});
   await phone.pressControl(/^Show a doctor/);
   await phone.captureScreen('summary-empty');
+  await saveSharedPdf(phone, 'Share or print', 'summary-empty');
+});
+
+test('a name that the fonts lack', async ({phone}) => {
+  await phone.launchSeeded({members: [{member: {name: 'Miriam מרים'}}]});
+  await phone.pressControl(/^Show a doctor/);
   await phone.pressControl('Share or print');
   await phone.getControl('Share as text').waitFor();
   await phone.captureScreen('summary-unprintable');

@@ -18,8 +18,13 @@ import type {SummaryDocument, Table} from './summaryDocument';
 
 const t = i18n.getFixedT(null, 'summary');
 
-const createMedicineTable = ({title, medicines}: MedicineGroup): Table => ({
+const createMedicineTable = ({
+  title,
+  isCurrent,
+  medicines,
+}: MedicineGroup): Table => ({
   heading: title,
+  color: isCurrent ? 'sky' : 'amber',
   rows:
     medicines.length > 0
       ? medicines.map(({name, sentences, conflictNote, lastDose}) => [
@@ -91,7 +96,11 @@ export const createSummaryDocument = (
   return {
     personName: data.member.name,
     timestamp: summary.timestamp,
-    note: `${summary.timeZoneNote} ${t('disclaimer')}`,
+    note: compact([
+      summary.peerUpdateNote,
+      summary.timeZoneNote,
+      t('disclaimer'),
+    ]).join(' '),
     sections: [
       {
         title: t('title'),

@@ -34,6 +34,12 @@ const PROFILE_FIELDS = [
   'emergencyContact',
 ] as const;
 
+export type ProfileField = {
+  name: (typeof PROFILE_FIELDS)[number];
+  label: string;
+  value: string;
+};
+
 export type MedicineGroup = {
   title: string;
   isCurrent: boolean;
@@ -44,7 +50,9 @@ export type MedicineGroup = {
 export type DoctorSummary = {
   timestamp: string;
   timeZoneNote: string;
-  profile: {label: string; value: string}[];
+  /** Null unless the member is linked. Doses recorded on the other phone since are missing. */
+  peerUpdateNote: string | null;
+  profile: ProfileField[];
   /** Current medicines, even when there are none, then any paused and recently ended ones. */
   medicineGroups: MedicineGroup[];
   adherence: Adherence;
@@ -55,8 +63,9 @@ export type DoctorSummary = {
 };
 
 /** An empty field reads "Not entered", since "None" would be a medical statement. */
-const describeProfile = (member: Member): DoctorSummary['profile'] =>
+const describeProfile = (member: Member): ProfileField[] =>
   PROFILE_FIELDS.map(field => ({
+    name: field,
     label: t(`profile.${field}`),
     value: String(member[field] ?? '').trim() || t('notEntered'),
   }));
@@ -110,15 +119,23 @@ export const getDoctorSummary = (
   now: number,
   formatter: DateTimeFormatter,
 ): DoctorSummary => {
-  const {timeZone} = data.member;
-  const {localDate, timeOfDay} = convertToLocalTime(now, timeZone);
-  const {startDate} = getRecentDateRange(localDate);
-  const records = listRecords(data);
-  return {
-    timestamp: t('asOf', {
+  const {timeZone, link} = data.member;
+  const formatInstant = (instant: number) => {
+    const {localDate, timeOfDay} = convertToLocalTime(instant, timeZone);
+    return {
       date: formatter.formatDate(localDate, 'withYear'),
       time: formatter.formatTime(timeOfDay),
-    }),
+    };
+  };
+  const {startDate} = getRecentDateRange(
+    convertToLocalTime(now, timeZone).localDate,
+  );
+  const records = listRecords(data);
+  return {
+    timestamp: t('asOf', formatInstant(now)),
+    peerUpdateNote: link?.peerSyncedAt
+      ? t('peerUpdate', formatInstant(link.peerSyncedAt))
+      : null,
     timeZoneNote: t('timeZone', {city: getTimeZoneCity(timeZone)}),
     profile: describeProfile(data.member),
     medicineGroups: listMedicineGroups(data, now, formatter),

@@ -23,6 +23,13 @@ import {listTimetableEntries, type TimetableEntry} from './timetableEntries';
 
 const t = i18n.getFixedT(null, 'summary');
 
+const DAY_PERIOD_COLORS = {
+  morning: 'amber',
+  afternoon: 'sky',
+  evening: 'peach',
+  night: 'violet',
+} as const;
+
 /** Returns 1 for a recurrence that is not counted from a start date. */
 const getCycleDayCount = (recurrence: Schedule['recurrence']): number => {
   switch (recurrence.pattern) {
@@ -131,6 +138,7 @@ export const listTimetableTables = (
     heading: t(`timetable.${getDayPeriod(timeOfDay)}`, {
       time: formatter.formatTime(timeOfDay),
     }),
+    color: DAY_PERIOD_COLORS[getDayPeriod(timeOfDay)],
     rows: rows.map(row => row.cells),
   }));
   const asNeededRows = currentMedicines
@@ -143,6 +151,6 @@ export const listTimetableTables = (
     ]);
   return [
     ...timedTables,
-    {heading: t('timetable.asNeeded'), rows: asNeededRows},
+    {heading: t('timetable.asNeeded'), color: 'mint', rows: asNeededRows},
   ];
 };

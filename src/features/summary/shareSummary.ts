@@ -27,20 +27,21 @@ export const shareSummary =
       now,
       selectDateTimeFormatter(getState()),
     );
+    const text = formatDocumentText(document);
     const baseName = formatFileName(
       i18n.t('summary:share.fileTitle', {name}),
       ` ${convertToLocalTime(now, timeZone).localDate}`,
     );
 
     if (format === 'text') {
-      await fileSharer.shareBytes(utf8Encode(formatDocumentText(document)), {
+      await fileSharer.shareBytes(utf8Encode(text), {
         name: `${baseName}.txt`,
         mimeType: 'text/plain',
       });
       return {status: 'shared'};
     }
     // Reading the fonts first lets the spinner render before the libraries block the thread.
-    const fontFiles = await readPdfFonts(fontReader);
+    const fontFiles = await readPdfFonts(fontReader, text);
     const {bytes, unprintableWords} = await renderSummaryPdf(
       document,
       fontFiles,

@@ -1,5 +1,7 @@
+import type {IconColorName} from '../../shared/theme';
+
 /** The first cell of a row names it. A cell can hold line breaks. */
-export type Table = {heading: string; rows: string[][]};
+export type Table = {heading: string; color?: IconColorName; rows: string[][]};
 
 /** Starts on a new page, so that it can be printed alone. */
 type DocumentSection = {title: string; tables: Table[]};

@@ -9,7 +9,15 @@ import {formatReading} from '../../features/records/readingValue';
 import type {ScreenProps} from '../../shared/navigation/routes';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
 import {spacing} from '../../shared/theme';
-import {BackBar, ListCard, ListRow, Screen} from '../../shared/ui';
+import {
+  BackBar,
+  Card,
+  layoutStyles,
+  ListCard,
+  ListRow,
+  Screen,
+} from '../../shared/ui';
+import {ReadingChart} from '../../widgets/insights/ReadingChart';
 import {TitleForMember} from '../../widgets/medicines/TitleForMember';
 import {RemovedItemScreen} from '../../widgets/members/RemovedItemScreen';
 
@@ -34,11 +42,18 @@ export const ReadingHistoryScreen = ({
         keyExtractor={reading => reading.id}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <TitleForMember
-            member={data.member}
-            title={series.latest.label}
-            subtitle={t('readings.count', {count: series.readings.length})}
-          />
+          <View style={layoutStyles.stack}>
+            <TitleForMember
+              member={data.member}
+              title={series.latest.label}
+              subtitle={t('readings.count', {count: series.readings.length})}
+            />
+            {series.readings.length > 1 && (
+              <Card>
+                <ReadingChart series={series} />
+              </Card>
+            )}
+          </View>
         }
         renderItem={({item: reading}) => (
           <View style={styles.item}>

@@ -1,6 +1,7 @@
 import {PDFDocument} from '@cantoo/pdf-lib';
 import {screen, waitFor} from '@testing-library/react-native';
 import {createTestStore} from '../../../test/createTestStore';
+import {LINKED_MEMBER} from '../../../test/factories/medicineChanges';
 import {createMedicineMutations} from '../../../test/factories/medicines';
 import {createRecordMutations} from '../../../test/factories/records';
 import {pressControl, renderApp, renderStore} from '../../../test/renderApp';
@@ -20,6 +21,22 @@ test('opens from Home offline and with an expired session', async () => {
 
   expect(screen.getByText('Penicillin')).toBeOnTheScreen();
   expect(screen.getByText('1 tablet at 8:00 AM, every day.')).toBeOnTheScreen();
+});
+
+test('says when the other phone of a linked member last updated', async () => {
+  const link = LINKED_MEMBER.link && {
+    ...LINKED_MEMBER.link,
+    peerSyncedAt: Date.parse('2027-01-29T07:40Z'),
+  };
+  await renderApp({members: [{member: {...LINKED_MEMBER, link}}]});
+
+  await pressControl(/^Show a doctor/);
+
+  expect(
+    screen.getByText(
+      'Last update from the other family phone: 29 January 2027, 7:40 AM.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('opens the latest prescription', async () => {

@@ -1,4 +1,4 @@
-import Share from 'lucide-react-native/icons/share';
+import Share from 'lucide-react-native/icons/share-2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectMemberData} from '../../features/entities/selectors';

@@ -1,9 +1,11 @@
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {calculateAdherence} from '../../features/doses/calculateAdherence';
 import type {MemberData} from '../../features/entities/memberData';
 import {listCountedDoses} from '../../features/insights/adherenceReport';
 import {listMedicineOverviews} from '../../features/stock/medicineOverviews';
+import {spacing} from '../../shared/theme';
 import {addDays} from '../../shared/time';
 import {Card, ListCard, SectionTitle, SegmentedControl} from '../../shared/ui';
 import {useMemberTime} from '../doses/useMemberTime';
@@ -42,7 +44,7 @@ export const MedicineInsights = ({data}: MedicineInsightsProps): ReactNode => {
         value={period}
         onChange={setPeriod}
       />
-      <Card>
+      <Card style={styles.card}>
         <AdherenceFigure
           adherence={calculateAdherence(doses)}
           listParams={{memberId, startDate}}
@@ -76,3 +78,5 @@ export const MedicineInsights = ({data}: MedicineInsightsProps): ReactNode => {
     </>
   );
 };
+
+const styles = StyleSheet.create({card: {gap: spacing.card}});

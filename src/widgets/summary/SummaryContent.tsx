@@ -1,29 +1,19 @@
-import {useNavigation} from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MemberData} from '../../features/entities/memberData';
 import {getDoctorSummary} from '../../features/summary/doctorSummary';
 import {useDateTimeFormatter} from '../../shared/store/hooks';
-import {
-  Card,
-  DetailRow,
-  ListCard,
-  ListRow,
-  ScreenTitle,
-  SectionTitle,
-  Text,
-} from '../../shared/ui';
+import {Card, ScreenTitle, SectionTitle, Text} from '../../shared/ui';
 import {useMemberTime} from '../doses/useMemberTime';
 import {AdherenceFigure} from '../insights/AdherenceFigure';
 import {MedicineGroupCard} from './MedicineGroupCard';
+import {ProfileCard} from './ProfileCard';
 import {SummaryLinks} from './SummaryLinks';
 
 type SummaryContentProps = {data: MemberData};
 
 export const SummaryContent = ({data}: SummaryContentProps): ReactNode => {
   const {t} = useTranslation('summary');
-  const navigation = useNavigation();
   const formatter = useDateTimeFormatter();
   const {now, localNow, getZoneNote} = useMemberTime(data.member);
   const summary = useMemo(
@@ -44,16 +34,12 @@ export const SummaryContent = ({data}: SummaryContentProps): ReactNode => {
             : summary.timestamp
         }
       />
-      <ListCard>
-        {summary.profile.map(field => (
-          <DetailRow key={field.label} {...field} />
-        ))}
-        <ListRow
-          icon={Pencil}
-          title={t('profile.edit')}
-          onPress={() => navigation.navigate('MemberForm', {memberId})}
-        />
-      </ListCard>
+      <ProfileCard memberId={memberId} fields={summary.profile} />
+      {summary.peerUpdateNote ? (
+        <Card>
+          <Text color="textSecondary">{summary.peerUpdateNote}</Text>
+        </Card>
+      ) : null}
       {summary.medicineGroups.map(group => (
         <MedicineGroupCard key={group.title} group={group} />
       ))}

@@ -4,43 +4,33 @@ import {
   type PDFDocument,
   type PDFPage,
 } from '@cantoo/pdf-lib';
-import {range} from 'es-toolkit';
+import {sortBy} from 'es-toolkit';
 import {i18n} from '../../../shared/i18n';
-import {colors, type ColorName} from '../../../shared/theme';
+import {colors, iconColors, type IconColorName} from '../../../shared/theme';
 import {joinNumbersToUnits} from '../../medicines/formatDose';
 import type {Table} from '../summaryDocument';
+import {
+  CONTENT_BOTTOM,
+  CONTENT_WIDTH,
+  HEADING_HEIGHT,
+  LINE_HEIGHT,
+  LINE_SPACING,
+  MARGIN,
+  MAX_UNSPLIT_ROW_HEIGHT,
+  NAME_COLUMN_WIDTH,
+  PADDING_X,
+  PADDING_Y,
+  PAGE_HEIGHT,
+  PARAGRAPH_GAP,
+  TABLE_GAP,
+  TEXT_STYLES,
+  type StyleName,
+  type TextStyle,
+} from './pageLayout';
 import type {PdfTypeface} from './PdfTypeface';
 
-// All lengths are in points.
-const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
-const MARGIN = 36;
-const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
-const CONTENT_BOTTOM = PAGE_HEIGHT - MARGIN - 40;
-const PADDING_X = 8;
-const PADDING_Y = 5;
-const TABLE_GAP = 12;
-const HEADING_HEIGHT = 32;
-const NAME_COLUMN_WIDTH = 182;
-const LINE_SPACING = 1.25;
-
-type TextStyle = {weight: 'regular' | 'bold'; size: number; color: ColorName};
-
-const TEXT_STYLES = {
-  title: {weight: 'bold', size: 28, color: 'text'},
-  heading: {weight: 'bold', size: 19, color: 'accentText'},
-  name: {weight: 'bold', size: 16, color: 'text'},
-  body: {weight: 'regular', size: 16, color: 'text'},
-  note: {weight: 'regular', size: 14, color: 'textSecondary'},
-  footer: {weight: 'regular', size: 12, color: 'textSecondary'},
-} satisfies Record<string, TextStyle>;
-
-const LINE_HEIGHT = TEXT_STYLES.body.size * LINE_SPACING;
-const MAX_UNSPLIT_ROW_HEIGHT = CONTENT_BOTTOM / 2;
-
-type StyleName = keyof typeof TEXT_STYLES;
-type Cell = {lines: string[]; styleName: StyleName; x: number};
-
-const getColor = (name: ColorName) => colorString(colors[name]).rgb;
+/** `top` is measured from the row's first line. */
+type CellLine = {text: string; styleName: StyleName; x: number; top: number};
 
 /** Writes paragraphs and tables from the top of A4 pages, adding pages as they fill. */
 export class PdfWriter {
@@ -69,28 +59,28 @@ export class PdfWriter {
   }
 
   /** A row stays on one page unless it is taller than half of one. The heading repeats on each page. */
-  writeTable({heading, rows}: Table): void {
+  writeTable({heading, color = 'sky', rows}: Table): void {
     const continueOnNewPage = () => {
-      this.addPage();
-      this.writeHeading(i18n.t('summary:pdf.continued', {heading}));
+      this.addContinuationPage();
+      this.writeHeading(i18n.t('summary:pdf.continued', {heading}), color);
     };
     rows.forEach((row, rowIndex) => {
-      const cells = this.layOutCells(row);
-      const lineCount = Math.max(...cells.map(cell => cell.lines.length));
+      const lines = this.layOutRow(row);
+      const textHeight = (lines.at(-1)?.top ?? 0) + LINE_HEIGHT;
       const minHeight = Math.min(
-        lineCount * LINE_HEIGHT + 2 * PADDING_Y,
+        textHeight + 2 * PADDING_Y,
         MAX_UNSPLIT_ROW_HEIGHT,
       );
       if (rowIndex === 0) {
         this.cursorY += TABLE_GAP;
         if (!this.hasSpace(HEADING_HEIGHT + minHeight)) {
-          this.addPage();
+          this.addContinuationPage();
         }
-        this.writeHeading(heading);
+        this.writeHeading(heading, color);
       } else if (!this.hasSpace(minHeight)) {
         continueOnNewPage();
       }
-      this.writeRow(cells, lineCount, continueOnNewPage);
+      this.writeRow(lines, continueOnNewPage);
     });
   }
 
@@ -106,6 +96,22 @@ export class PdfWriter {
     });
   }
 
+  /** Without the note, a timetable's first page would look complete on the fridge. */
+  private addContinuationPage(): void {
+    const text = i18n.t('summary:pdf.nextPage');
+    const {weight, size} = TEXT_STYLES.name;
+    const x =
+      MARGIN + CONTENT_WIDTH - this.typefaces[weight].measureText(text, size);
+    this.drawLine(
+      this.page,
+      text,
+      TEXT_STYLES.name,
+      x,
+      PAGE_HEIGHT - MARGIN - size,
+    );
+    this.addPage();
+  }
+
   private hasSpace(height: number): boolean {
     return this.cursorY + height <= CONTENT_BOTTOM;
   }
@@ -119,22 +125,32 @@ export class PdfWriter {
     return this.typefaces[weight].wrapText(text, size, width);
   }
 
-  private layOutCells([name = '', ...details]: string[]): Cell[] {
+  /** Returns the lines of all the row's cells, from the top. */
+  private layOutRow([name = '', ...details]: string[]): CellLine[] {
     const detailWidth = (CONTENT_WIDTH - NAME_COLUMN_WIDTH) / details.length;
-    const createCell = (
-      text: string,
+    const layOutCell = (
+      cell: string,
       styleName: StyleName,
       offset: number,
       width: number,
-    ): Cell => ({
-      lines: this.wrapText(text, styleName, width - 2 * PADDING_X),
-      styleName,
-      x: MARGIN + offset + PADDING_X,
-    });
-    return [
-      createCell(joinNumbersToUnits(name), 'name', 0, NAME_COLUMN_WIDTH),
-      ...details.map((text, index) =>
-        createCell(
+    ): CellLine[] =>
+      cell
+        .split('\n')
+        .flatMap((paragraph, paragraphIndex) =>
+          this.wrapText(paragraph, styleName, width - 2 * PADDING_X).map(
+            text => ({text, paragraphIndex}),
+          ),
+        )
+        .map(({text, paragraphIndex}, lineIndex) => ({
+          text,
+          styleName,
+          x: MARGIN + offset + PADDING_X,
+          top: lineIndex * LINE_HEIGHT + paragraphIndex * PARAGRAPH_GAP,
+        }));
+    const lines = [
+      ...layOutCell(joinNumbersToUnits(name), 'name', 0, NAME_COLUMN_WIDTH),
+      ...details.flatMap((text, index) =>
+        layOutCell(
           text,
           'body',
           NAME_COLUMN_WIDTH + index * detailWidth,
@@ -142,49 +158,42 @@ export class PdfWriter {
         ),
       ),
     ];
+    return sortBy(lines, ['top']);
   }
 
-  private writeHeading(text: string): void {
-    this.drawBand(HEADING_HEIGHT, 'accentSurface');
+  private writeHeading(text: string, colorName: IconColorName): void {
+    const {start, stroke} = iconColors[colorName];
+    this.drawBand(HEADING_HEIGHT, start);
     this.drawLine(
       this.page,
       text,
-      'heading',
+      {...TEXT_STYLES.heading, color: stroke},
       MARGIN + PADDING_X,
       this.cursorY + PADDING_Y - 1,
     );
     this.cursorY += HEADING_HEIGHT;
   }
 
-  private writeRow(
-    cells: Cell[],
-    lineCount: number,
-    continueOnNewPage: () => void,
-  ): void {
+  private writeRow(lines: CellLine[], continueOnNewPage: () => void): void {
     this.cursorY += PADDING_Y;
-    for (const lineIndex of range(lineCount)) {
+    lines.forEach(({text, styleName, x, top}, index) => {
+      this.cursorY += top - (lines[index - 1]?.top ?? 0);
       if (!this.hasSpace(LINE_HEIGHT)) {
         continueOnNewPage();
       }
-      for (const {lines, styleName, x} of cells) {
-        const line = lines[lineIndex];
-        if (line) {
-          this.drawLine(this.page, line, styleName, x, this.cursorY);
-        }
-      }
-      this.cursorY += LINE_HEIGHT;
-    }
-    this.cursorY += PADDING_Y;
-    this.drawBand(1, 'trackStrong');
+      this.drawLine(this.page, text, TEXT_STYLES[styleName], x, this.cursorY);
+    });
+    this.cursorY += LINE_HEIGHT + PADDING_Y;
+    this.drawBand(1, colors.trackStrong);
   }
 
-  private drawBand(height: number, color: ColorName): void {
+  private drawBand(height: number, color: string): void {
     this.page.drawRectangle({
       x: MARGIN,
       y: PAGE_HEIGHT - this.cursorY - height,
       width: CONTENT_WIDTH,
       height,
-      color: getColor(color),
+      color: colorString(color).rgb,
     });
   }
 
@@ -198,7 +207,13 @@ export class PdfWriter {
     const lineHeight = TEXT_STYLES[styleName].size * LINE_SPACING;
     const lines = this.wrapText(text, styleName, CONTENT_WIDTH);
     lines.forEach((line, index) =>
-      this.drawLine(page, line, styleName, MARGIN, top + index * lineHeight),
+      this.drawLine(
+        page,
+        line,
+        TEXT_STYLES[styleName],
+        MARGIN,
+        top + index * lineHeight,
+      ),
     );
     return lines.length * lineHeight;
   }
@@ -206,17 +221,16 @@ export class PdfWriter {
   private drawLine(
     page: PDFPage,
     line: string,
-    styleName: StyleName,
+    {weight, size, color}: TextStyle,
     x: number,
     top: number,
   ): void {
-    const {weight, size, color} = TEXT_STYLES[styleName];
     page.drawText(line, {
       x,
       y: PAGE_HEIGHT - top - size,
       size,
       font: this.typefaces[weight].font,
-      color: getColor(color),
+      color: colorString(color).rgb,
     });
   }
 }

@@ -11,7 +11,7 @@ const renderRows = async (rows: string[][], personName = 'Margaret') => {
   const sections = [{title: 'Summary', tables: [{heading: 'Medicines', rows}]}];
   const result = await renderSummaryPdf(
     {personName, timestamp: 'As of today', note: 'Note', sections},
-    await readPdfFonts(new FakeFontReader()),
+    await readPdfFonts(new FakeFontReader(), personName),
   );
   return {...result, lines: drawText.mock.calls.map(([line]) => line)};
 };
@@ -61,20 +61,27 @@ test('breaks a word that is wider than its column without losing a letter', asyn
   expect(parts.join('')).toBe('w'.repeat(20));
 });
 
-test('prints a name with accents as typed', async () => {
-  const {lines, unprintableWords} = await renderRows(
-    [['Name']],
-    'Zoë Małgorzata Dvořák-Núñez',
-  );
+test.each(['Zoë Małgorzata Dvořák-Núñez', 'Nguyễn Thị Hoa', 'Ελένη', 'Жанна'])(
+  'prints the name %s as typed',
+  async name => {
+    const {lines} = await renderRows([['Name']], name);
 
-  expect(lines).toContain('Zoë Małgorzata Dvořák-Núñez');
-  expect(unprintableWords).toEqual([]);
+    expect(lines).toContain(name);
+  },
+);
+
+test('says that a section continues on every page but its last', async () => {
+  const {lines} = await renderRows(NAMES.map(name => [name, '1 tablet']));
+
+  expect(lines.filter(line => line === 'More on the next page')).toHaveLength(
+    2,
+  );
 });
 
 test('marks and explains a character that the font lacks', async () => {
-  const {lines} = await renderRows([['Name']], 'Nguyễn');
+  const {lines} = await renderRows([['Name']], 'Wang 王芳');
 
   expect(lines.join(' ')).toMatch(
-    /Nguy\[e\]n .*Letters in \[square brackets\] could not be printed/,
+    /Wang \[\?\] .*Letters in \[square brackets\] could not be printed/,
   );
 });

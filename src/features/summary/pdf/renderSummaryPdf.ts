@@ -7,6 +7,9 @@ import {PdfWriter} from './PdfWriter';
 import {listUnprintableWords} from './printableText';
 import type {PdfFontFiles} from './readPdfFonts';
 
+// pdf-lib stores no width for a contextual alternate, which would leave a gap in "8:00".
+const FONT_OPTIONS = {features: {calt: false}};
+
 type SummaryPdf = {
   bytes: Uint8Array;
   /** The words that hold a bracketed substitute for a character that the font lacks. */
@@ -21,8 +24,12 @@ export const renderSummaryPdf = async (
   pdf.registerFontkit(fontkit);
   pdf.setTitle(i18n.t('summary:share.fileTitle', {name: document.personName}));
   pdf.setLanguage(i18n.language);
-  const regular = new PdfTypeface(await pdf.embedFont(fontFiles.regular));
-  const bold = new PdfTypeface(await pdf.embedFont(fontFiles.bold));
+  const regular = new PdfTypeface(
+    await pdf.embedFont(fontFiles.regular, FONT_OPTIONS),
+  );
+  const bold = new PdfTypeface(
+    await pdf.embedFont(fontFiles.bold, FONT_OPTIONS),
+  );
   const writer = new PdfWriter(pdf, {regular, bold});
   const unprintableWords = listUnprintableWords(
     formatDocumentText(document),
