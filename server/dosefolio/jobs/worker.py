@@ -28,6 +28,8 @@ app = Celery("dosefolio", broker=str(settings.redis_url))
 app.conf.update(
     broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
     worker_enable_remote_control=False,
+    # The default scheduler writes a state file, which fixed times of day do not need.
+    beat_scheduler="celery.beat:Scheduler",
     beat_schedule={
         "hourly": {"task": "delete_expired_rows", "schedule": crontab(minute=0)},
         "daily": {"task": "delete_orphaned_files", "schedule": crontab(hour=3, minute=30)},

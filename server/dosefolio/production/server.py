@@ -34,6 +34,8 @@ def run_server(app: FastAPI, settings: ListenerSettings) -> None:
         ssl_certfile=settings.tls_certificate_file,
         ssl_keyfile=settings.tls_key_file,
         forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
+        # With uvloop, a busy process can take over 10 s to accept a burst of connections.
+        loop="asyncio",
         lifespan="on",
         log_config=None,
         access_log=False,
