@@ -17,15 +17,26 @@ export const createFamilyCode = async (phone: Phone): Promise<string> => {
   return phone.getText(/^[A-Z]{4}-[A-Z]{4}$/).innerText();
 };
 
-/** Starts and ends on Home. */
-export const claimFamilyCode = async (
+type ClaimChoice = 'Mine' | 'Someone else';
+
+/** Starts on Family or on the name screen, and ends on Home. */
+export const enterFamilyCode = async (
   phone: Phone,
   code: string,
-  choice: 'Mine' | 'Someone else',
+  choice: ClaimChoice,
 ): Promise<void> => {
-  await phone.pressControl('Family');
   await phone.pressControl('I have a family code');
   await phone.enterText('Family code', code);
   await phone.pressControl(new RegExp(`^${choice}`), 'radio');
   await phone.pressControl('Ask to join');
+};
+
+/** Starts and ends on Home. */
+export const claimFamilyCode = async (
+  phone: Phone,
+  code: string,
+  choice: ClaimChoice,
+): Promise<void> => {
+  await phone.pressControl('Family');
+  await enterFamilyCode(phone, code, choice);
 };

@@ -1,8 +1,18 @@
 import {addMedicine} from '../addMedicine';
-import {addParent, claimFamilyCode, createFamilyCode} from '../familySteps';
+import {
+  addParent,
+  claimFamilyCode,
+  createFamilyCode,
+  enterFamilyCode,
+} from '../familySteps';
 import {expect, test} from '../fixtures';
 import type {Phone} from '../Phone';
-import {completeReminderSetup, signUp} from '../signIn';
+import {
+  completeReminderSetup,
+  createUniqueEmail,
+  signIn,
+  signUp,
+} from '../signIn';
 
 const listStorageKeys = (phone: Phone) =>
   phone.page.evaluate(() =>
@@ -107,4 +117,34 @@ test('acceptance check 10: unlinking leaves the records with the owner and with 
     await eachPhone.pressControl('Records', 'tab');
     await expect(eachPhone.getControl(/^Prescription.*2027/)).toBeVisible();
   }
+});
+
+test('a parent who joins on first run gets the reminders that were set up for her', async ({
+  phone,
+  secondPhone,
+}) => {
+  await signUp(phone, 'Anil', '2027-02-01T07:30Z');
+  await addParent(phone);
+  await phone.pressControl('See medicines');
+  await phone.pressControl('Add');
+  await addMedicine(phone, {name: 'Ramipril', strength: '5 mg', stockQty: 28});
+  await completeReminderSetup(phone);
+  await phone.openRoute('Family');
+  await phone.pressControl('Mum, Parent');
+
+  await signIn(secondPhone, createUniqueEmail(), '2027-02-01T07:30Z');
+  await secondPhone.enterText('Your name', 'Margaret');
+  await enterFamilyCode(secondPhone, await createFamilyCode(phone), 'Mine');
+  await phone.pressControl('Yes, share with Margaret');
+  await completeReminderSetup(secondPhone);
+
+  await expect
+    .poll(() =>
+      secondPhone.page.evaluate(() =>
+        window.phoneControls.services.reminderScheduler.listPending(),
+      ),
+    )
+    .toContainEqual(
+      expect.objectContaining({triggerAt: Date.parse('2027-02-01T08:00Z')}),
+    );
 });

@@ -58,6 +58,15 @@ test('member form', async ({phone}) => {
   await phone.captureScreen('family-form-time-zone');
 });
 
+test('moving a member to another time zone', async ({phone}) => {
+  await phone.launchSeeded({members: createDemoHousehold()});
+  await phone.openRoute('MemberForm', {memberId: MEMBER_ID});
+  await phone.pressControl(/^Change/);
+  await phone.enterText('City or country', 'mumbai');
+  await phone.pressControl(/^India/);
+  await phone.captureScreen('family-form-edit');
+});
+
 test('a patient with two own members', async ({phone}) => {
   const copy = {
     id: 'copied-member',

@@ -126,6 +126,14 @@ test('a reminder problem is in view beside nine due medicines', async ({
   await phone.captureScreen('home-due-cannot-ring');
 });
 
+test('only an as-needed medicine', async ({phone}) => {
+  const mutations = createMedicineMutations(
+    createTenPrescriptions().paracetamol,
+  );
+  await phone.launchSeeded({members: [{mutations}]});
+  await phone.captureScreen('home-only-as-needed');
+});
+
 test('another member’s dose is due', async ({phone}) => {
   await phone.launchSeeded({
     members: [{mutations: createMedicineAt('20:00')}, createLinkedMember()],

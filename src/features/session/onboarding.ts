@@ -1,4 +1,5 @@
 import {commitAction} from '../../shared/store/commitAction';
+import {selectDeviceTimeZone} from '../../shared/store/deviceSlice';
 import type {AppThunk, RootState} from '../../shared/store/types';
 import {selectUserId, userUpdated} from '../account/accountSlice';
 import type {MemberData} from '../entities/memberData';
@@ -23,13 +24,13 @@ export const selectOnboardingStage = (state: RootState): OnboardingStage => {
 
 export const createOwnMember =
   (name: string): AppThunk =>
-  async (dispatch, _getState, {services}) => {
+  async (dispatch, getState) => {
     await dispatch(commitAction(userUpdated({displayName: name})));
     await dispatch(
       addMember({
         name,
         relation: 'self',
-        timeZone: services.deviceLocale.getTimeZone(),
+        timeZone: selectDeviceTimeZone(getState()),
         birthYear: null,
         allergies: null,
         conditions: null,

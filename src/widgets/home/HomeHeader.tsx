@@ -24,7 +24,8 @@ import {MemberChips} from './MemberChips';
 
 type HomeHeaderProps = {member: Member};
 
-const CARD_OVERLAP = 56;
+// Reaches the first card also when a compact banner precedes it.
+const CARD_OVERLAP = 116;
 
 export const HomeHeader = ({member}: HomeHeaderProps): ReactNode => {
   const {t} = useTranslation('home');
