@@ -148,7 +148,7 @@ def test_peer_progress_is_announced_once_per_version(connect_live, owner, relati
     websocket = connect_live(owner)
 
     for account in (relative, owner, relative, owner):
-        account.pull_changes(member_id)
+        account.pull_changes(member_id, since=2)
 
     assert drain_updates(websocket, owner) == [(member_id, 2)]
 

@@ -4,8 +4,6 @@ PostgreSQL renders each row in its API shape, because building and validating a 
 per row would dominate the time of a restore.
 """
 
-from dataclasses import dataclass
-
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
@@ -55,13 +53,7 @@ SELECT_CHANGES = union_all(
 ).order_by("version")
 
 
-@dataclass(frozen=True)
-class RenderedChangesPage:
-    json: bytes
-    version: int
-
-
-def render_changes_page(session: Session, member: Member, since: int) -> RenderedChangesPage:
+def render_changes_page(session: Session, member: Member, since: int) -> bytes:
     """Return the JSON of a ChangesPage. `member` must come from the snapshot of `session`."""
     # A version belongs to at most one row, so a version range bounds the page. With LIMIT
     # instead, outdated statistics make the planner sort all remaining rows for every page.
@@ -80,4 +72,4 @@ def render_changes_page(session: Session, member: Member, since: int) -> Rendere
         "version": version,
         "hasMore": version < member.version,
     }
-    return RenderedChangesPage(to_json(page), version)
+    return to_json(page)

@@ -43,9 +43,11 @@ def pull_changes(
     """Return up to 1,000 rows and deletions after version `since`, from one snapshot."""
     with caller.begin_transaction(is_snapshot=True) as session:
         member = serialize_member(get_member(session, caller.user_id, member_id), caller.user_id)
-        page = render_changes_page(session, member, since)
+        page_json = render_changes_page(session, member, since)
     if member.link is not None:
+        # Only `since` is known to be stored on the phone; this response can still be lost.
+        stored_version = min(since, member.version)
         # Inside the snapshot, this write would fail whenever a push commits in between.
         with caller.session_factory.begin() as session:
-            record_sync_progress(session, caller.user_id, member_id, page.version)
-    return Response(page.json, media_type="application/json")
+            record_sync_progress(session, caller.user_id, member_id, stored_version)
+    return Response(page_json, media_type="application/json")

@@ -88,17 +88,23 @@ def test_linked_member_gets_no_second_family_code(owner, member_id):
 
 
 def test_pull_reports_progress_to_the_other_account_only(owner, relative, member_id):
-    relative.pull_changes(member_id)
+    relative.pull_changes(member_id, since=9)
 
     assert get_link(owner)["peerSyncedVersion"] == 9
     assert get_link(owner)["peerSyncedAt"] is not None
     assert get_link(relative)["peerSyncedVersion"] == 0
 
 
+def test_rows_in_a_response_do_not_count_as_received(owner, relative, member_id):
+    relative.pull_changes(member_id, since=0)
+
+    assert get_link(owner)["peerSyncedVersion"] == 0
+
+
 def test_peer_version_stays_behind_a_change_that_the_peer_has_not_pulled(
     owner, relative, member_id
 ):
-    owner.pull_changes(member_id)
+    owner.pull_changes(member_id, since=9)
     relative.push_mutations(member_id, build_member_update(name="Mother"))
 
     member = relative.pull_changes(member_id)["member"]

@@ -140,7 +140,7 @@ def test_linking_again_clears_the_removal(owner, relative, member_id):
 
 
 def test_new_link_does_not_inherit_sync_progress(owner, patient, member_id):
-    patient.pull_changes(member_id)
+    patient.pull_changes(member_id, since=9)
     owner.unlink_member(member_id)
 
     assert owner.link_account(member_id, patient)["link"]["peerSyncedVersion"] == 0
