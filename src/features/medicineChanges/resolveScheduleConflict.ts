@@ -12,21 +12,24 @@ import {
 } from '../entities/commitMutations';
 import type {MemberData} from '../entities/memberData';
 import {copyTimeline} from './copyTimeline';
+import {createPlannedCountDeletions} from './createPlannedCountDeletions';
 import type {ConflictOption} from './scheduleConflicts';
 
 const createResolution = (
   context: MutationContext,
   medicine: Medicine,
   option: ConflictOption,
-): Mutation[] =>
-  copyTimeline(context, option, {
+): Mutation[] => [
+  ...copyTimeline(context, option, {
     effectiveFrom: getImmediateEffectiveFrom(
       context.data,
       medicine,
       context.now,
     ),
     getMode: version => version.mode,
-  });
+  }),
+  ...createPlannedCountDeletions(context, medicine.id, option.pendingVersions),
+];
 
 export const resolveScheduleConflict = (
   memberId: string,

@@ -7,7 +7,10 @@ import {
   createOnceDaily,
   MEDICINE_ID,
 } from '../../../test/factories/medicineChanges';
-import {createSchedule} from '../../../test/factories/medicines';
+import {
+  createSchedule,
+  createStockEntry,
+} from '../../../test/factories/medicines';
 import type {MemberData} from '../entities/memberData';
 import {upsertRows} from '../entities/upsertRows';
 import {pauseMedicines, stopMedicine} from './changeMedicineMode';
@@ -96,6 +99,32 @@ test('a chosen change that is planned for later keeps its date', async () => {
     {timeOfDay: '09:00'},
   ]);
 });
+
+test.each([
+  {timeOfDay: '09:00', expectedStock: 56},
+  {timeOfDay: '10:00', expectedStock: 0},
+])(
+  'the count of a change planned for 09:00 leaves $expectedStock when $timeOfDay is chosen',
+  async ({timeOfDay, expectedStock}) => {
+    const row = createStockEntry(MEDICINE_ID, {
+      quantity: 56,
+      at: Date.parse('2027-02-03T00:00Z'),
+    });
+    const {setTime, getStock} = await createResolvedStore(timeOfDay, {
+      edits: [
+        createEdit({schedules: createOnceDaily('10:00')}),
+        createEdit({
+          schedules: createOnceDaily('09:00'),
+          strength: '850 mg',
+          effectiveFrom: '2027-02-03T00:00',
+        }),
+        {operation: 'create', entityType: 'stockEntries', row},
+      ],
+    });
+    setTime('2027-02-03T07:00');
+    expect(getStock()).toBe(expectedStock);
+  },
+);
 
 test('the same choice on two phones raises no new conflict', async () => {
   expect(listOptionTimes(await resolveOnTwoPhones('09:00', '09:00'))).toEqual(

@@ -4,6 +4,7 @@ import type {Medicine, Mutation} from '../../shared/api/types';
 import type {AppThunk} from '../../shared/store/types';
 import {convertToInstant, splitLocalDateTime} from '../../shared/time';
 import {commitMutations} from '../entities/commitMutations';
+import {createPlannedCountDeletions} from '../medicineChanges/createPlannedCountDeletions';
 import {createVersionMutation} from '../medicineChanges/createSuccessorVersions';
 import {createVersions, getEffectiveFrom} from './createVersions';
 import {createDraft, type Draft} from './draft';
@@ -79,20 +80,6 @@ const createStockCountMutations = (draft: Draft): Mutation[] =>
       ]
     : [];
 
-/** Deletes the counts that were entered for a planned change that will no longer happen. */
-const createPlannedCountDeletions = (draft: Draft): Mutation[] => {
-  const {data, origin, values, now} = draft;
-  if (origin.kind !== 'restart' && values.keepsPlannedChange !== false) {
-    return [];
-  }
-  return Object.values(data.stockEntries)
-    .filter(
-      ({medicineId, at, createdAt}) =>
-        medicineId === origin.medicineId && at > Math.max(now, createdAt),
-    )
-    .map(({id}) => ({operation: 'delete', entityType: 'stockEntries', id}));
-};
-
 /** `values` must have passed validation and the review. */
 export const saveMedicine = (
   memberId: string,
@@ -101,10 +88,14 @@ export const saveMedicine = (
 ): AppThunk =>
   commitMutations(memberId, context => {
     const draft = createDraft(origin, values, context);
+    const cancelsPlannedChange =
+      origin.kind === 'restart' || values.keepsPlannedChange === false;
     return [
       ...createMedicineMutations(draft),
       ...createVersions(draft, context.userId).map(createVersionMutation),
-      ...createPlannedCountDeletions(draft),
+      ...(cancelsPlannedChange
+        ? createPlannedCountDeletions(context, origin.medicineId, [])
+        : []),
       ...createStockCountMutations(draft),
     ];
   });
