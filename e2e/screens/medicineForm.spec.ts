@@ -30,7 +30,7 @@ test('the four steps', async ({phone}) => {
   await openAddForm(phone);
   await captureWhenShown(phone, 'Which medicine?', 'name-empty');
   await phone.enterText('Medicine name', 'Metf');
-  await captureWhenShown(phone, 'Suggested spellings', 'name-suggestions');
+  await captureWhenShown(phone, 'Similar names', 'name-suggestions');
   await phone.pressControl('Metformin');
   await phone.enterText('Strength (optional)', '500 mg');
   await phone.pressControl('Next');

@@ -25,7 +25,6 @@ import {
   ScreenTitle,
   Text,
 } from '../../shared/ui';
-import {useRequiredContext} from '../../shared/useRequiredContext';
 
 type FormLayoutProps = PropsWithChildren<{
   /** Null in an edit, whose pages have no order. */
@@ -36,12 +35,9 @@ type FormLayoutProps = PropsWithChildren<{
   onBack: () => void;
 }>;
 
-type ScrollToField = (field: View | null) => void;
-
-const ScrollToFieldContext = createContext<ScrollToField | null>(null);
-
-export const useScrollToField = (): ScrollToField =>
-  useRequiredContext(ScrollToFieldContext, 'ScrollToFieldContext');
+export const ScrollToFieldContext = createContext<
+  ((field: View | null) => void) | null
+>(null);
 
 /** The frame of one page of the form. */
 export const FormLayout = ({

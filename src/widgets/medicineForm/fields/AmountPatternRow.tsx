@@ -21,11 +21,6 @@ import {
 } from '../../../shared/ui';
 import type {FormPageProps} from '../formPageProps';
 
-type AmountPatternRowProps = FormPageProps & {
-  /** Called after a choice has replaced the amount fields, which are above this row. */
-  onChanged: () => void;
-};
-
 type AmountChoice = AmountPattern | 'byTime';
 
 const listAmountChoices = (values: DosageValues): AmountChoice[] =>
@@ -39,8 +34,7 @@ const listAmountChoices = (values: DosageValues): AmountChoice[] =>
 export const AmountPatternRow = ({
   values,
   setValues,
-  onChanged,
-}: AmountPatternRowProps): ReactNode => {
+}: FormPageProps): ReactNode => {
   const {t} = useTranslation('medicineForm');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pattern = getAmountPattern(values);
@@ -54,7 +48,6 @@ export const AmountPatternRow = ({
         amountPattern: choice === 'byTime' ? 'constant' : choice,
         isAmountByTime: choice === 'byTime',
       });
-      onChanged();
     }
   };
 
@@ -70,10 +63,7 @@ export const AmountPatternRow = ({
           <SwitchRow
             title={t('amount.alsoByTime')}
             isOn={values.isAmountByTime}
-            onChange={isAmountByTime => {
-              setValues({isAmountByTime});
-              onChanged();
-            }}
+            onChange={isAmountByTime => setValues({isAmountByTime})}
           />
         )}
       </ListCard>

@@ -7,7 +7,8 @@ import {
 import {View} from 'react-native';
 import type {MedicineFormValues} from '../../../features/medicineForm/formValues';
 import {layoutStyles} from '../../../shared/ui';
-import {useScrollToField} from '../FormLayout';
+import {useRequiredContext} from '../../../shared/useRequiredContext';
+import {ScrollToFieldContext} from '../FormLayout';
 
 type FieldName = FieldPath<MedicineFormValues>;
 
@@ -31,7 +32,10 @@ export const FormField = <Name extends FieldName>({
 }: FormFieldProps<Name>): ReactNode => {
   const {field, fieldState} = useController<MedicineFormValues, Name>({name});
   const viewRef = useRef<View>(null);
-  const scrollToField = useScrollToField();
+  const scrollToField = useRequiredContext(
+    ScrollToFieldContext,
+    'ScrollToFieldContext',
+  );
 
   useImperativeHandle(field.ref, () => ({
     focus: () => scrollToField(viewRef.current),

@@ -14,10 +14,7 @@ export const NameSuggestions = ({
   // A fuzzy search can take longer than a frame, and must not delay typing.
   const deferredText = useDeferredValue(text);
   const names = useMemo(
-    () =>
-      suggestMedicineNames(deferredText).filter(
-        name => name !== deferredText.trim(),
-      ),
+    () => suggestMedicineNames(deferredText),
     [deferredText],
   );
   return (

@@ -1,7 +1,6 @@
 import {union} from 'es-toolkit';
-import {useRef, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   getAmountPattern,
   hasAmountPerTime,
@@ -13,7 +12,7 @@ import {
 } from '../../../features/medicineForm/doseUnits';
 import {formatWeekday} from '../../../features/medicines/describeSchedule';
 import {useDateTimeFormatter} from '../../../shared/store/hooks';
-import {Card, Chip, Field, layoutStyles} from '../../../shared/ui';
+import {Card, Chip, Field} from '../../../shared/ui';
 import {AmountFields} from '../fields/AmountFields';
 import {AmountPatternRow} from '../fields/AmountPatternRow';
 import {ChipGrid} from '../fields/ChipGrid';
@@ -21,18 +20,20 @@ import {DoseTimesCard} from '../fields/DoseTimesCard';
 import {FieldsCard} from '../fields/FieldsCard';
 import {MealRelationCard} from '../fields/MealRelationCard';
 import {TaperSteps} from '../fields/TaperSteps';
-import {useScrollToField} from '../FormLayout';
 import type {FormPageProps} from '../formPageProps';
 
 export const DosePage = (props: FormPageProps): ReactNode => {
   const {t} = useTranslation('medicineForm');
   const formatter = useDateTimeFormatter();
-  const scrollToField = useScrollToField();
-  const amountsRef = useRef<View>(null);
   const {values, setValues} = props;
   const amountPattern = getAmountPattern(values);
   const doseUnits = union(DOSE_UNITS_BY_FORM[values.form], [values.doseUnit]);
   const unit = formatUnitLabel(values.doseUnit);
+  const isScheduled = values.frequency !== 'asNeeded';
+  // It precedes the long lists of fields that it configures. The key keeps its sheet mounted.
+  const patternRow = isScheduled && (
+    <AmountPatternRow key="pattern" {...props} />
+  );
   return (
     <>
       {doseUnits.length > 1 && (
@@ -51,44 +52,36 @@ export const DosePage = (props: FormPageProps): ReactNode => {
           </Field>
         </Card>
       )}
-      <View ref={amountsRef} collapsable={false} style={layoutStyles.stack}>
-        {amountPattern === 'constant' && (
-          <FieldsCard>
-            <AmountFields
-              name="amounts"
-              values={values}
-              label={
-                hasAmountPerTime(values) ? unit : t('amount.eachTime', {unit})
-              }
-            />
-          </FieldsCard>
-        )}
-        {amountPattern === 'byWeekday' && (
-          <FieldsCard>
-            {listDoseWeekdays(values).map(weekday => (
-              <AmountFields
-                key={weekday}
-                name={`weekdayAmounts.${weekday - 1}`}
-                values={values}
-                label={t('amount.onWeekday', {
-                  unit,
-                  weekday: formatWeekday(weekday, formatter),
-                })}
-              />
-            ))}
-          </FieldsCard>
-        )}
-        {amountPattern === 'taper' && <TaperSteps {...props} />}
-      </View>
-      {values.frequency !== 'asNeeded' && (
-        <>
-          <AmountPatternRow
-            {...props}
-            onChanged={() => scrollToField(amountsRef.current)}
+      {amountPattern !== 'constant' && patternRow}
+      {amountPattern === 'constant' && (
+        <FieldsCard>
+          <AmountFields
+            name="amounts"
+            values={values}
+            label={
+              hasAmountPerTime(values) ? unit : t('amount.eachTime', {unit})
+            }
           />
-          <DoseTimesCard {...props} />
-        </>
+        </FieldsCard>
       )}
+      {amountPattern === 'byWeekday' && (
+        <FieldsCard>
+          {listDoseWeekdays(values).map(weekday => (
+            <AmountFields
+              key={weekday}
+              name={`weekdayAmounts.${weekday - 1}`}
+              values={values}
+              label={t('amount.onWeekday', {
+                unit,
+                weekday: formatWeekday(weekday, formatter),
+              })}
+            />
+          ))}
+        </FieldsCard>
+      )}
+      {amountPattern === 'taper' && <TaperSteps {...props} />}
+      {amountPattern === 'constant' && patternRow}
+      {isScheduled && <DoseTimesCard {...props} />}
       <MealRelationCard {...props} />
     </>
   );
