@@ -9,9 +9,10 @@ test('a double tap on Next does not skip the review', async ({phone}) => {
   await phone.pressControl('Once a day', 'radio');
   await phone.pressControl('Next');
   await phone.pressControl('1', 'radio');
-  // The guard lasts as long as its animation, which a slow machine could outlast between the taps.
+  await phone.getControl('Next').click({trial: true});
+  // The guard lasts as long as its animation, so pausing that makes the test independent of timing.
   await phone.page.addStyleTag({
-    content: '* {animation-duration: 60s !important}',
+    content: '* {animation-play-state: paused !important}',
   });
 
   await phone.pressControl('Next');

@@ -7,14 +7,7 @@ import type {MemberData} from '../../features/entities/memberData';
 import {summarizeSchedule} from '../../features/medicines/summarizeSchedule';
 import {useDateTimeFormatter} from '../../shared/store/hooks';
 import {spacing} from '../../shared/theme';
-import {
-  Button,
-  Card,
-  DoubleTapGuard,
-  EmptyState,
-  Screen,
-  SectionTitle,
-} from '../../shared/ui';
+import {Button, Card, EmptyState, Screen, SectionTitle} from '../../shared/ui';
 import {useMemberTime} from '../doses/useMemberTime';
 import {MedicineLabel} from '../medicines/MedicineLabel';
 
@@ -47,9 +40,8 @@ export const MedicineSavedPage = ({
         label={t('saved.addAnother')}
         onPress={onAddAnother}
       />
-      <DoubleTapGuard>
-        <Button label={t('common:actions.done')} onPress={onDone} />
-      </DoubleTapGuard>
+
+      <Button label={t('common:actions.done')} onPress={onDone} />
     </>
   );
   return (

@@ -7,7 +7,7 @@ import {createReview} from '../../features/medicineForm/review';
 import {saveMedicine} from '../../features/medicineForm/saveMedicine';
 import {selectNow} from '../../shared/store/deviceSlice';
 import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
-import {Button, DoubleTapGuard, useSaveAction} from '../../shared/ui';
+import {Button, useSaveAction} from '../../shared/ui';
 import {useMemberLabels} from '../members/useMemberLabels';
 import type {FormPageProps} from './formPageProps';
 import type {FormPages} from './useFormPages';
@@ -44,15 +44,12 @@ export const SaveButton = ({
     onSaved();
   };
 
-  // Save appears where Next was, so a double tap on Next would skip the review.
   return (
-    <DoubleTapGuard>
-      <Button
-        icon={Check}
-        label={saveLabel}
-        isLoading={isSaving}
-        onPress={() => runSave(submitReview)}
-      />
-    </DoubleTapGuard>
+    <Button
+      icon={Check}
+      label={saveLabel}
+      isLoading={isSaving}
+      onPress={() => runSave(submitReview)}
+    />
   );
 };
