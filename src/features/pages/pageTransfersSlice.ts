@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {changesReceived} from '../entities/entitiesSlice';
 
 /** Only `transient` is retried without the user asking. */
 export type TransferFailure =
@@ -74,6 +75,15 @@ export const pageTransfersSlice = createSlice({
       state.priorityPageIds = payload;
     },
   },
+  // A member and its copy share page ids, and the other one may still need the upload.
+  extraReducers: builder =>
+    builder.addCase(changesReceived, (state, {payload}) => {
+      for (const {id, storageKey} of payload.rows.recordPages) {
+        if (storageKey !== null) {
+          delete state.isUploadedByPageId[id];
+        }
+      }
+    }),
 });
 
 export const {

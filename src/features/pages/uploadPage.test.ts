@@ -1,5 +1,10 @@
 import {createTestStore, startStore} from '../../../test/createTestStore';
-import {createUser, MEMBER_ID} from '../../../test/factories/accounts';
+import {
+  createMember,
+  createUser,
+  MEMBER_ID,
+} from '../../../test/factories/accounts';
+import {createChangesPage} from '../../../test/factories/changes';
 import {JPEG_BYTES} from '../../../test/factories/fileContents';
 import {confirmQueuedMutations, saveScan} from '../../../test/pageSetup';
 import {NetworkError} from '../../shared/api/errors';
@@ -7,7 +12,7 @@ import {commitAction} from '../../shared/store/commitAction';
 import {refreshDeviceState} from '../../shared/store/deviceSlice';
 import {MINUTE_MS} from '../../shared/time';
 import {sessionExpired, signedIn} from '../account/accountSlice';
-import {memberReplaced} from '../entities/entitiesSlice';
+import {changesReceived, memberReplaced} from '../entities/entitiesSlice';
 import {deleteRecord} from '../records/saveRecord';
 import {selectPageStatus, selectTransferFailure} from './pageStatus';
 import {selectPendingUploadCount} from './transferQueue';
@@ -96,6 +101,24 @@ test('uploads to the copy that replaced the member', async () => {
   await connectFor(0);
 
   expect(services.pageTransfer.uploads[0]?.url).toContain('memberId=copy&');
+});
+
+test('uploads a page again for a relinked member whose row has no storageKey', async () => {
+  const {store, services, page, connectFor} = await createPhone();
+  await connectFor(0);
+  const uploadedPage = createChangesPage({
+    rows: {recordPages: [{...page, storageKey: 'key'}]},
+  });
+  const relinkedPage = createChangesPage({
+    member: createMember({id: 'relinked'}),
+    rows: {recordPages: [page]},
+  });
+
+  await store.dispatch(commitAction(changesReceived(uploadedPage)));
+  await store.dispatch(commitAction(changesReceived(relinkedPage)));
+  await connectFor(0);
+
+  expect(services.pageTransfer.uploads[1]?.url).toContain('memberId=relinked&');
 });
 
 test.each([

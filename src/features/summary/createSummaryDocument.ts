@@ -96,11 +96,9 @@ export const createSummaryDocument = (
   return {
     personName: data.member.name,
     timestamp: summary.timestamp,
-    note: compact([
-      summary.peerUpdateNote,
-      summary.timeZoneNote,
-      t('disclaimer'),
-    ]).join(' '),
+    note: [...summary.syncNotes, summary.timeZoneNote, t('disclaimer')].join(
+      ' ',
+    ),
     sections: [
       {
         title: t('title'),

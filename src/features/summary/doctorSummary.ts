@@ -50,8 +50,8 @@ export type MedicineGroup = {
 export type DoctorSummary = {
   timestamp: string;
   timeZoneNote: string;
-  /** Null unless the member is linked. Doses recorded on the other phone since are missing. */
-  peerUpdateNote: string | null;
+  /** Why the summary may be older than `timestamp`. */
+  syncNotes: string[];
   profile: ProfileField[];
   /** Current medicines, even when there are none, then any paused and recently ended ones. */
   medicineGroups: MedicineGroup[];
@@ -119,7 +119,7 @@ export const getDoctorSummary = (
   now: number,
   formatter: DateTimeFormatter,
 ): DoctorSummary => {
-  const {timeZone, link} = data.member;
+  const {timeZone, link, version} = data.member;
   const formatInstant = (instant: number) => {
     const {localDate, timeOfDay} = convertToLocalTime(instant, timeZone);
     return {
@@ -133,9 +133,10 @@ export const getDoctorSummary = (
   const records = listRecords(data);
   return {
     timestamp: t('asOf', formatInstant(now)),
-    peerUpdateNote: link?.peerSyncedAt
-      ? t('peerUpdate', formatInstant(link.peerSyncedAt))
-      : null,
+    syncNotes: compact([
+      data.syncedVersion < version && t('incomplete'),
+      link?.peerSyncedAt && t('peerUpdate', formatInstant(link.peerSyncedAt)),
+    ]),
     timeZoneNote: t('timeZone', {city: getTimeZoneCity(timeZone)}),
     profile: describeProfile(data.member),
     medicineGroups: listMedicineGroups(data, now, formatter),

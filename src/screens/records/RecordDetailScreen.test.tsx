@@ -148,7 +148,7 @@ describe('viewer', () => {
     services.pdfResult.error = 'locked';
     await pressControl(/^Page 1/);
 
-    await pressControl('Open in another app');
+    await pressControl('Open elsewhere');
 
     expect(services.fileSharer.sharedFiles).toMatchObject([{bytes: PDF_BYTES}]);
   });

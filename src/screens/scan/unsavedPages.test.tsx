@@ -77,7 +77,7 @@ test.each([
 
   await restartApp(services);
 
-  expect(screen.queryByText('1 page is not saved yet')).toBeNull();
+  expect(screen.queryByText('1 page is not saved')).toBeNull();
 });
 
 test('saves a scan to the copy that replaced its member during the scan', async () => {

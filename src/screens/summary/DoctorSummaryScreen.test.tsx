@@ -39,6 +39,14 @@ test('says when the other phone of a linked member last updated', async () => {
   ).toBeOnTheScreen();
 });
 
+test('says that it may be incomplete after an interrupted pull', async () => {
+  await renderApp({members: [{member: {version: 12}}]});
+
+  await pressControl(/^Show a doctor/);
+
+  expect(screen.getByText(/so this may be incomplete/)).toBeOnTheScreen();
+});
+
 test('opens the latest prescription', async () => {
   await renderApp({
     mutations: [

@@ -35,11 +35,15 @@ export const SummaryContent = ({data}: SummaryContentProps): ReactNode => {
         }
       />
       <ProfileCard memberId={memberId} fields={summary.profile} />
-      {summary.peerUpdateNote ? (
+      {summary.syncNotes.length > 0 && (
         <Card>
-          <Text color="textSecondary">{summary.peerUpdateNote}</Text>
+          {summary.syncNotes.map(note => (
+            <Text key={note} color="textSecondary">
+              {note}
+            </Text>
+          ))}
         </Card>
-      ) : null}
+      )}
       {summary.medicineGroups.map(group => (
         <MedicineGroupCard key={group.title} group={group} />
       ))}
