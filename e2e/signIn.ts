@@ -18,10 +18,7 @@ export const enterSentCode = async (
 };
 
 /** Goes from Welcome to the code screen. */
-export const requestCode = async (
-  phone: Phone,
-  email: string,
-): Promise<void> => {
+const requestCode = async (phone: Phone, email: string): Promise<void> => {
   await phone.pressControl('Use my e-mail');
   await phone.pressControl('I understand');
   await phone.enterText('E-mail address', email);
