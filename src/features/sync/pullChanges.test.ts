@@ -4,12 +4,13 @@ import {
   PULL_ROUTE,
 } from '../../../test/createSyncedStore';
 import {getMemberData, startStore} from '../../../test/createTestStore';
-import {createMember} from '../../../test/factories/accounts';
+import {createMember, createMemberLink} from '../../../test/factories/accounts';
 import {createChangesPage} from '../../../test/factories/changes';
 import {
   createMedicine,
   createScheduleVersion,
 } from '../../../test/factories/medicines';
+import {createJsonResponse} from '../../../test/fakes/FakeApiTransport';
 import {FakeNetworkMonitor} from '../../../test/fakes/FakeNetworkMonitor';
 import type {AppStore} from '../../app/store/createStore';
 import {listSlotDoses} from '../doses/slots';
@@ -81,4 +82,26 @@ test('drops a new medicine that the last page deletes', async () => {
   await store.dispatch(syncNow());
 
   expect(JSON.stringify(getMemberData(store))).not.toContain(WARFARIN.id);
+});
+
+test.each([
+  [
+    'acknowledges the stored version of a linked member',
+    createMemberLink(),
+    ['1', '2'],
+  ],
+  ['pulls an unlinked member once', null, ['1']],
+])('%s', async (_name, link, expectedCursors) => {
+  const {store, transport} = await createSyncedStore();
+  const member = createMember({link, version: 2});
+  const cursors: string[] = [];
+  transport.setResponse(LIST_ROUTE, {members: [member], removals: []});
+  transport.handlers[PULL_ROUTE] = ({url}) => {
+    cursors.push(url.replace(/.*since=/, ''));
+    return createJsonResponse(createChangesPage({member, version: 2}));
+  };
+
+  await store.dispatch(syncNow());
+
+  expect(cursors).toEqual(expectedCursors);
 });

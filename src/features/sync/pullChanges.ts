@@ -1,4 +1,5 @@
 import {getResponseData} from '../../shared/api/errors';
+import type {ChangesPage} from '../../shared/api/types';
 import {changesReceived} from '../entities/entitiesSlice';
 import {selectMemberData} from '../entities/selectors';
 import type {SyncRun} from './syncRun';
@@ -7,7 +8,7 @@ const pullPage = async (
   run: SyncRun,
   memberId: string,
   since: number,
-): Promise<{hasMore: boolean}> => {
+): Promise<ChangesPage> => {
   const page = getResponseData(
     await run.getClient().GET('/members/{memberId}/changes', {
       params: {path: {memberId}, query: {since}},
@@ -31,8 +32,11 @@ export const pullChanges = async (
   if (!data) {
     return;
   }
-  const {hasMore} = await pullPage(run, memberId, data.syncedVersion);
-  if (hasMore) {
+  const page = await pullPage(run, memberId, data.syncedVersion);
+  // The other account learns what this phone has stored from the `since` of its next pull.
+  const needsAcknowledgement =
+    page.member.link !== null && page.version > data.syncedVersion;
+  if (page.hasMore || needsAcknowledgement) {
     await pullChanges(run, memberId);
   }
 };
