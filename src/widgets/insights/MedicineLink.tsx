@@ -2,11 +2,9 @@ import {compact} from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {selectTextSize} from '../../features/account/accountSlice';
 import type {MedicineState} from '../../features/doses/medicineState';
 import {formatMedicineName} from '../../features/medicines/formatDose';
-import {useAppSelector} from '../../shared/store/hooks';
-import {spacing} from '../../shared/theme';
+import {spacing, useIsNarrow} from '../../shared/theme';
 import {Icon, Touchable} from '../../shared/ui';
 import {MedicineLabel} from '../medicines/MedicineLabel';
 
@@ -26,8 +24,8 @@ export const MedicineLink = ({
   onPress,
   children,
 }: MedicineLinkProps): ReactNode => {
-  // At the larger size the name needs the chevron's width.
-  const showsChevron = useAppSelector(selectTextSize) === 'large';
+  // On a narrow screen the name needs the chevron's width.
+  const showsChevron = !useIsNarrow();
   return (
     <Touchable
       label={compact([

@@ -32,8 +32,10 @@ export const ReadingFields = ({
   const {t} = useTranslation('records');
   const {today} = useMemberTime(data.member);
   const takenOn = useController({control, name: 'takenOn'}).field;
-  const typedLabel = useWatch({control, name: 'label'});
-  const suggestions = suggestReadings(data, typedLabel);
+  const [typedLabel, typedUnit] = useWatch({control, name: ['label', 'unit']});
+  const suggestions = suggestReadings(data, typedLabel).filter(
+    ({label, unit}) => label !== typedLabel || unit !== typedUnit,
+  );
 
   const applySuggestion = ({label, unit}: LabReading) => {
     setValue('label', label, {shouldDirty: true, shouldValidate: true});
@@ -53,7 +55,7 @@ export const ReadingFields = ({
         <Field label={t('readings.usedBefore')}>
           <PresetChips
             presets={suggestions.map(value => ({label: value.label, value}))}
-            value={suggestions.find(({label}) => label === typedLabel) ?? null}
+            value={null}
             onChange={applySuggestion}
           />
         </Field>

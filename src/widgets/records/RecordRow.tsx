@@ -8,7 +8,7 @@ import {selectHasFailedUpload} from '../../features/pages/pageStatus';
 import {listRecordPages} from '../../features/records/recordQueries';
 import type {MedicalRecord} from '../../shared/api/types';
 import {useAppSelector, useDateTimeFormatter} from '../../shared/store/hooks';
-import {colors, radii, spacing} from '../../shared/theme';
+import {colors, radii, spacing, useIsNarrow} from '../../shared/theme';
 import {Divider, Icon, layoutStyles, Text, Touchable} from '../../shared/ui';
 import {PageStatusLabel} from '../pages/PageStatusLabel';
 import {PageThumbnail} from '../pages/PageThumbnail';
@@ -31,6 +31,7 @@ export const RecordRow = ({
   const {t} = useTranslation(['records', 'pages']);
   const navigation = useNavigation();
   const {formatDate} = useDateTimeFormatter();
+  const isNarrow = useIsNarrow();
   const pages = listRecordPages(data, record.id);
   const summary = `${t(`types.${record.type}`)}, ${formatDate(record.recordDate, 'short')}`;
   const provider = record.doctorName ?? record.facility;
@@ -67,9 +68,11 @@ export const RecordRow = ({
             <PageStatusLabel status="uploadFailed" text={warning} />
           ) : null}
         </View>
-        <View style={styles.chevron}>
-          <Icon icon={ChevronRight} color="textSecondary" />
-        </View>
+        {!isNarrow && (
+          <View style={styles.chevron}>
+            <Icon icon={ChevronRight} color="textSecondary" />
+          </View>
+        )}
       </Touchable>
     </View>
   );
