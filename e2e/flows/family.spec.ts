@@ -66,6 +66,7 @@ test('shows a dose taken by a parent on the linked phone without a refresh', asy
     'Someone else',
   );
   await phone.pressControl('Yes, share with Anil');
+  await completeReminderSetup(secondPhone);
   await secondPhone.pressControl('Margaret', 'radio');
   await secondPhone.pressControl('Reminders', 'tab');
 

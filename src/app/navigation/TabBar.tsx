@@ -3,7 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../shared/theme';
-import {DoubleTapGuard, Text, Touchable} from '../../shared/ui';
+import {DoubleTapGuard, tabListProps, Text, Touchable} from '../../shared/ui';
 
 export const TabBar = ({
   state,
@@ -15,7 +15,10 @@ export const TabBar = ({
   const guardKey = String(useIsFocused());
   return (
     <DoubleTapGuard key={guardKey}>
-      <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <View
+        {...tabListProps}
+        style={[styles.bar, {paddingBottom: insets.bottom}]}
+      >
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const {title = route.name, tabBarIcon} =

@@ -8,6 +8,7 @@ import {
 import {resolveMemberId} from '../../features/reminders/selectors';
 import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
 import type {AppThunk} from '../../shared/store/types';
+import {sheetsDismissed} from '../../shared/ui';
 import {navigationRef} from './RootStack';
 
 /** Leaves the target queued while the navigator is not ready or lacks its route. */
@@ -21,6 +22,7 @@ const showOpenedTarget = (): AppThunk<void> => (dispatch, getState) => {
     return;
   }
   dispatch(openedTargetShown());
+  dispatch(sheetsDismissed());
   const params = resolveMemberId(
     getState(),
     target.type === 'dose'

@@ -100,6 +100,12 @@ describe('medicine detail', () => {
     expect(await screen.findByText('No medicines yet')).toBeOnTheScreen();
   });
 
+  test('Delete says that the linked account gets no message', async () => {
+    await openDetail();
+    await pressControl('Delete this medicine');
+    expect(screen.getByText(/Anil gets no message/)).toBeOnTheScreen();
+  });
+
   test('Delete keeps the medicine when cancelled', async () => {
     const {listStatuses} = await openDetail();
     await pressControl('Delete this medicine');

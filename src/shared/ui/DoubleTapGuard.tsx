@@ -1,10 +1,28 @@
-import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import Animated, {type CSSAnimationProperties} from 'react-native-reanimated';
 
-const COVERING_ANIMATION: CSSAnimationProperties = {
-  animationName: {from: {height: '100%'}, to: {height: '100%'}},
-  animationDuration: '500ms',
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+const TemporaryOverlay = (): ReactNode => {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    isActive && (
+      <View
+        testID="double-tap-overlay"
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      />
+    )
+  );
 };
 
 type DoubleTapGuardProps = PropsWithChildren<{
@@ -30,15 +48,7 @@ export const DoubleTapGuard = ({
       style={style}
     >
       {children}
-      <Animated.View
-        key={height}
-        collapsable={false}
-        style={[styles.cover, COVERING_ANIMATION]}
-      />
+      <TemporaryOverlay key={height} />
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  cover: {position: 'absolute', top: 0, left: 0, right: 0, height: 0},
-});

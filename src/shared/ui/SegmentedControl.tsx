@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../theme';
+import {tabListProps} from './tabListProps';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -15,7 +16,7 @@ export const SegmentedControl = <Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode => (
-  <View role="tablist" style={styles.track}>
+  <View {...tabListProps} style={styles.track}>
     {options.map(option => {
       const isSelected = option.value === value;
       return (

@@ -1,4 +1,5 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {addListener, createAction, removeListener} from '@reduxjs/toolkit';
+import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -7,10 +8,14 @@ import {
   StyleSheet,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAppDispatch} from '../store/hooks';
 import {colors, radii, spacing} from '../theme';
 import {Button} from './Button';
 import {DoubleTapGuard} from './DoubleTapGuard';
 import {Text} from './Text';
+
+/** Closes any open sheet, which would otherwise stay above a screen that opens. */
+export const sheetsDismissed = createAction('ui/sheetsDismissed');
 
 type SheetProps = PropsWithChildren<{
   title: string;
@@ -32,6 +37,16 @@ export const Sheet = ({
 }: SheetProps): ReactNode => {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    const listener = {actionCreator: sheetsDismissed, effect: onClose};
+    dispatch(addListener(listener));
+    return () => {
+      dispatch(removeListener(listener));
+    };
+  }, [dispatch, onClose]);
+
   return (
     isOpen && (
       <Modal

@@ -36,6 +36,7 @@ export * from './Sheet';
 export * from './Skeleton';
 export * from './Stepper';
 export * from './SwitchRow';
+export * from './tabListProps';
 export * from './Text';
 export * from './TextField';
 export * from './TimeField';

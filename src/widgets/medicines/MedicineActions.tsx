@@ -1,19 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
+import {compact} from 'es-toolkit';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {selectUserId} from '../../features/account/accountSlice';
 import {
   isActiveMedicine,
   isPastMedicine,
 } from '../../features/doses/medicineState';
+import {findLinkPeer} from '../../features/family/memberLink';
 import {
   pauseMedicines,
   stopMedicine,
 } from '../../features/medicineChanges/changeMedicineMode';
 import {deleteMedicine} from '../../features/medicines/deleteMedicine';
-import {useAppDispatch} from '../../shared/store/hooks';
+import {useAppDispatch, useAppSelector} from '../../shared/store/hooks';
 import type {AppThunk} from '../../shared/store/types';
 import {
   Button,
@@ -33,6 +36,7 @@ export const MedicineActions = ({data, overview}: MedicineProps): ReactNode => {
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const {runSave} = useSaveAction();
+  const peer = findLinkPeer(data.member, useAppSelector(selectUserId));
   const memberId = data.member.id;
   const {id, name} = overview.medicine;
 
@@ -65,11 +69,16 @@ export const MedicineActions = ({data, overview}: MedicineProps): ReactNode => {
   };
 
   const confirmDelete = async () => {
+    const currentMedicineNotes = [
+      peer && t('delete.peerNotTold', {name: peer.name}),
+      t('delete.stopInstead'),
+    ];
     const isConfirmed = await requestConfirmation({
       title: t('delete.title', {name}),
-      message: isPastMedicine(overview)
-        ? t('delete.message')
-        : `${t('delete.message')} ${t('delete.stopInstead')}`,
+      message: compact([
+        t('delete.message'),
+        ...(isPastMedicine(overview) ? [] : currentMedicineNotes),
+      ]).join(' '),
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
