@@ -10,3 +10,12 @@ test('storage cannot be read', async ({phone}) => {
   await phone.getControl('Try again').waitFor();
   await phone.captureScreen('startup-failed');
 });
+
+test('storage is being read', async ({phone}) => {
+  // The request that this returns never succeeds or fails.
+  await phone.page.addInitScript('indexedDB.open = () => ({})');
+  await phone.page.goto('/phone.html');
+
+  await phone.page.getByRole('progressbar').waitFor();
+  await phone.captureScreen('startup-loading');
+});

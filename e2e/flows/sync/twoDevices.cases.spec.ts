@@ -1,4 +1,5 @@
 import {expect, test} from '@playwright/test';
+import {undoAnswers} from '../../../src/features/doses/undoAnswers';
 import {listConflictOptions} from '../../../src/features/medicineChanges/scheduleConflicts';
 import type {Device} from './Device';
 import {
@@ -28,6 +29,21 @@ test('deducts once when two offline phones take the same dose', async () => {
 
   await syncDevices(first, second);
 
+  expect(first.calculateStock(MEDICINE_ID)).toBe(9);
+  expect(second.calculateStock(MEDICINE_ID)).toBe(9);
+});
+
+test('keeps a dose taken that was taken, undone and taken again offline', async () => {
+  const {first, second} = await createTwoOfflineDevices();
+  await first.answerDoses('taken');
+  await first.store.dispatch(
+    undoAnswers(first.data.member.id, first.listAnswers()),
+  );
+  await first.answerDoses('taken');
+
+  await syncDevices(first, second);
+
+  expect(listStatuses(second)).toEqual(['taken']);
   expect(first.calculateStock(MEDICINE_ID)).toBe(9);
   expect(second.calculateStock(MEDICINE_ID)).toBe(9);
 });

@@ -6,7 +6,7 @@ import {
   flushListeners,
   formatInstant,
 } from '../../../test/createReminderDriver';
-import {startStore} from '../../../test/createTestStore';
+import {getMemberData, startStore} from '../../../test/createTestStore';
 import {createTenPrescriptionMutations} from '../../../test/factories/tenPrescriptions';
 import type {FakeServices} from '../../../test/fakes/createFakeServices';
 import {createStore} from '../../app/store/createStore';
@@ -15,17 +15,19 @@ import type {
   NotificationRequest,
 } from '../../shared/services/ReminderScheduler';
 import {DAY_MS, HOUR_MS} from '../../shared/time';
+import type {MemberData} from '../entities/memberData';
+import {listMedicineOverviews} from '../stock/medicineOverviews';
 import {handleNotificationEvent} from './handleNotificationEvent';
 
 const START = Date.parse('2027-02-01T00:00Z');
 
-type Response = NotificationAction | 'open' | 'ignore';
+type UserResponse = NotificationAction | 'open' | 'ignore';
 
 /** Moves the clock from request to request. A new process handles the presses. */
 const runUntil = async (
   services: FakeServices,
   endAt: number,
-  chooseResponse: (request: NotificationRequest) => Response,
+  chooseResponse: (request: NotificationRequest) => UserResponse,
 ) => {
   const {clock, reminderScheduler: scheduler} = services;
   const store = createStore(services);
@@ -84,7 +86,7 @@ describe('90 days with three members', () => {
   const describeSlot = (at: number, name?: string) =>
     `${formatInstant(at)} ${name}`;
 
-  const simulate = async (expiryResponse: Response) => {
+  const runSimulation = async (expiryResponse: UserResponse) => {
     const {services} = await createReminderDriver({
       now: formatInstant(START),
       areMedicineNamesShown: true,
@@ -128,7 +130,7 @@ describe('90 days with three members', () => {
   };
 
   test('each slot rings once at its minute when the expiry notice is opened', async () => {
-    const {deliveredSlots} = await simulate('open');
+    const {deliveredSlots} = await runSimulation('open');
 
     expect(deliveredSlots).toEqual(
       SLOTS.map(({at, name}) => describeSlot(at, name)).sort(),
@@ -137,7 +139,7 @@ describe('90 days with three members', () => {
 
   test('a slot is silent only between an ignored expiry notice and the next start', async () => {
     const {deliveredSlots, expiryInstants, restartInstants} =
-      await simulate('ignore');
+      await runSimulation('ignore');
 
     const findLatestBefore = (instants: number[], at: number) =>
       Math.max(...instants.filter(instant => instant < at));
@@ -155,6 +157,7 @@ describe('90 days with three members', () => {
 
 describe('a week of ten prescriptions, each reminder answered with Taken all', () => {
   let reminders: NotificationRequest[];
+  let data: MemberData;
 
   const listLines = (medicineName: string) =>
     reminders.flatMap(({triggerAt, body}) =>
@@ -173,6 +176,24 @@ describe('a week of ten prescriptions, each reminder answered with Taken all', (
     });
     await runUntil(services, START + 7 * DAY_MS, () => 'takenAll');
     reminders = scheduler.deliveredRequests;
+    data = getMemberData(await startStore(services));
+  });
+
+  test('deducts each dose from its stock', () => {
+    const entries = listMedicineOverviews(data, START + 7 * DAY_MS).flatMap(
+      ({medicine, stock}) => (stock ? [[medicine.name, stock.quantity]] : []),
+    );
+
+    expect(Object.fromEntries(entries)).toEqual({
+      Alendronate: 3,
+      Amoxicillin: 0,
+      Beclometasone: 172,
+      Bisoprolol: 24.5,
+      Insulin: 690,
+      Paracetamol: 32,
+      Prednisolone: 58,
+      Warfarin: 46,
+    });
   });
 
   test('rings once per time of day', () => {

@@ -65,6 +65,17 @@ describe('set-up', () => {
   });
 });
 
+test('Reminders shows a banner above its list while notifications are denied', async () => {
+  await renderDriver({permissions: {notifications: false}});
+
+  await pressControl('Reminders', 'tab');
+
+  expect(screen.getByText('Reminders cannot ring')).toBeVisible();
+  expect(
+    screen.getByRole('button', {name: /^8:00 PM.*Metformin/}),
+  ).toBeVisible();
+});
+
 describe('Check my reminders', () => {
   test('says until when reminders are set', async () => {
     await renderDriver();
@@ -111,6 +122,18 @@ test('choosing a sound plays it', async () => {
   await pressControl('Marimba', 'radio');
 
   expect(scheduler.deliveredRequests).toMatchObject([{sound: 'marimba'}]);
+});
+
+test('a reminder that is already set uses the chosen sound', async () => {
+  const driver = await renderDriver();
+  await openRoute('ReminderSound');
+
+  await pressControl(/^Marimba/, 'radio');
+  await act(driver.reconcile);
+
+  expect(await act(() => driver.deliverAt('2027-02-01T08:00Z'))).toMatchObject([
+    {sound: 'marimba'},
+  ]);
 });
 
 test('the time-zone question states the gap and applies the choice', async () => {
