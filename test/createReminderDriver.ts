@@ -18,7 +18,10 @@ import {
   type TestStoreOptions,
 } from './createTestStore';
 import {MEMBER_ID} from './factories/accounts';
-import {createMedicineMutations, createSchedule} from './factories/medicines';
+import {
+  createDailySchedules,
+  createMedicineMutations,
+} from './factories/medicines';
 
 export const MORNING_SLOT = {
   memberId: MEMBER_ID,
@@ -29,7 +32,7 @@ export const MORNING_SLOT = {
 export const createDailyMedicine = (name: string, ...times: string[]) =>
   createMedicineMutations({
     name,
-    version: {schedules: times.map(timeOfDay => createSchedule({timeOfDay}))},
+    version: {schedules: createDailySchedules(...times)},
   });
 
 export const formatInstant = (instant: number) =>

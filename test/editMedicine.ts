@@ -9,12 +9,15 @@ import {
 import {createReview} from '../src/features/medicineForm/review';
 import {saveMedicine} from '../src/features/medicineForm/saveMedicine';
 import {listScheduleVersions} from '../src/features/medicines/scheduleVersions';
-import {calculateStock} from '../src/features/stock/calculateStock';
 import type {Mutation} from '../src/shared/api/types';
 import {createTestStore, getMemberData} from './createTestStore';
+import {getStockQuantity} from './doseQueries';
 import {MEMBER_ID} from './factories/accounts';
 import {createEditableMedicine, MEDICINE_ID} from './factories/medicineChanges';
-import {createSchedule, type MedicineOptions} from './factories/medicines';
+import {
+  createDailySchedules,
+  type MedicineOptions,
+} from './factories/medicines';
 
 export const FROM_NOW = {changeDateChoice: 'today'} as const;
 export const FROM_TOMORROW = {changeDateChoice: 'tomorrow'} as const;
@@ -37,7 +40,7 @@ export const changeTime =
   });
 
 export const createDailyVersion = (...times: string[]) => ({
-  schedules: times.map(timeOfDay => createSchedule({timeOfDay})),
+  schedules: createDailySchedules(...times),
 });
 
 const createEditReview = (store: AppStore, edits: Edit[]) => {
@@ -91,8 +94,7 @@ export const createEditFixture = async (
           {status: 'taken'},
         ),
       ),
-    getStock: () =>
-      calculateStock(getMemberData(store), MEDICINE_ID, services.clock.time),
+    getStock: () => getStockQuantity(store, MEDICINE_ID),
     listVersions: () => listScheduleVersions(getMemberData(store), MEDICINE_ID),
   };
 };

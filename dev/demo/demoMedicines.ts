@@ -1,10 +1,8 @@
 import {
+  createDailySchedules,
   createSchedule,
   type MedicineOptions,
 } from '../../test/factories/medicines';
-
-const createDailySchedules = (...timesOfDay: string[]) =>
-  timesOfDay.map(timeOfDay => createSchedule({timeOfDay}));
 
 // `stockQty` is the stock at the start of the history.
 

@@ -25,7 +25,7 @@ export const SimulatedCameraView = (props: CameraViewProps): ReactNode => {
     simulatedCamera.state === 'ready' && (
       <View
         aria-hidden
-        style={[styles.table, !props.isTorchOn && styles.dimmed]}
+        style={[styles.background, !props.isTorchOn && styles.dimmed]}
       >
         <Image source={{uri}} resizeMode="contain" style={styles.page} />
       </View>
@@ -34,7 +34,7 @@ export const SimulatedCameraView = (props: CameraViewProps): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  table: {flex: 1, padding: 40, backgroundColor: '#7A5C44'},
+  background: {flex: 1, padding: 40, backgroundColor: '#7A5C44'},
   dimmed: {opacity: 0.85},
   page: {flex: 1, transform: [{rotate: '-2deg'}]},
 });

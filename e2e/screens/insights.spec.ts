@@ -6,8 +6,7 @@ import {createMedicineMutations} from '../../test/factories/medicines';
 import {createWeeklyReadings} from '../../test/factories/readings';
 import {createRecordMutations, RECORD_ID} from '../../test/factories/records';
 import {test} from '../fixtures';
-
-const RECORD_PARAMS = {memberId: MEMBER_ID, recordId: RECORD_ID};
+import {RECORD_PARAMS} from '../recordSetup';
 
 test('a month of history', async ({phone}) => {
   await phone.launchSeeded({members: createDemoHousehold()});

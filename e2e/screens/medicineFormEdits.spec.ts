@@ -10,6 +10,7 @@ import {createSchedule} from '../../test/factories/medicines';
 import {createTenPrescriptions} from '../../test/factories/tenPrescriptions';
 import {expect, test} from '../fixtures';
 import type {Phone} from '../Phone';
+import {dispatchAction} from '../recordSetup';
 import {captureWhenShown, chooseAndContinue} from './medicineFormSteps';
 
 const launchWithMetformin = (phone: Phone, version = {}) =>
@@ -98,8 +99,8 @@ test('a change that arrives during an edit', async ({phone}) => {
   await openEditForm(phone);
   await phone.pressControl('Change: Food');
   await phone.pressControl('With food', 'radio');
-  await phone.page.evaluate(
-    action => window.phoneControls.store.dispatch(action),
+  await dispatchAction(
+    phone,
     mutationsQueued({
       memberId: MEMBER_ID,
       mutations: [createEdit({schedules: createOnceDaily('08:00', 2)})],

@@ -1,7 +1,6 @@
 import {createDemoHousehold} from '../../dev/demo/createDemoHousehold';
 import {scheduleStatusChanged} from '../../src/features/reminders/reminderStatusSlice';
 import type {ReminderPermissions} from '../../src/shared/services/ReminderScheduler';
-import {appForegrounded} from '../../src/shared/store/lifecycleActions';
 import {createTenPrescriptionMutations} from '../../test/factories/tenPrescriptions';
 import {test} from '../fixtures';
 import type {Phone} from '../Phone';
@@ -10,15 +9,12 @@ const LONG_NAME = 'Margarethe Featherstonehaugh-Cholmondley';
 
 /** Changes the phone's settings and returns to the app. */
 const setPermissions = (phone: Phone, permissions: ReminderPermissions) =>
-  phone.page.evaluate(
-    input => {
-      const {services, store} = window.phoneControls;
-      services.reminderScheduler.isPromptAccepted = false;
-      Object.assign(services.reminderScheduler.permissions, input.permissions);
-      store.dispatch(input.action);
-    },
-    {permissions, action: appForegrounded()},
-  );
+  phone.page.evaluate(changes => {
+    const {services, returnToApp} = window.phoneControls;
+    services.reminderScheduler.isPromptAccepted = false;
+    Object.assign(services.reminderScheduler.permissions, changes);
+    returnToApp();
+  }, permissions);
 
 const captureWithText = async (phone: Phone, text: string, name: string) => {
   await phone.getText(text).first().scrollIntoViewIfNeeded();

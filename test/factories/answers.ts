@@ -10,7 +10,7 @@ import {
   type LocalDateTime,
 } from '../../src/shared/time';
 import {createMemberData, USER_ID} from './accounts';
-import {createMedicineMutations, createSchedule} from './medicines';
+import {createDailySchedules, createMedicineMutations} from './medicines';
 
 type AnswerOptions = {
   status?: Answer['status'];
@@ -53,5 +53,5 @@ export const appendAnswers = (
 /** Metformin 500 mg, daily at each of `times`. */
 export const createMedicineAt = (...times: string[]): Mutation[] =>
   createMedicineMutations({
-    version: {schedules: times.map(timeOfDay => createSchedule({timeOfDay}))},
+    version: {schedules: createDailySchedules(...times)},
   });

@@ -19,7 +19,7 @@ const DOSE_TIME_IDS = [
 const createCountArbitrary = (max: number) =>
   fc.integer({min: 1, max}).map(String);
 
-const amount = fc.oneof(
+const amountArbitrary = fc.oneof(
   fc.constantFrom('1', '2', '1/2', '1,5'),
   fc
     .integer({min: 1, max: 20_000})
@@ -28,17 +28,19 @@ const amount = fc.oneof(
 
 /** Every time but the first can be 0, which leaves it out of a weekday or taper step. */
 const createAmountsArbitrary = (allowsZero: boolean) => {
-  const laterAmount = allowsZero ? fc.oneof(amount, fc.constant('0')) : amount;
+  const laterAmountArbitrary = allowsZero
+    ? fc.oneof(amountArbitrary, fc.constant('0'))
+    : amountArbitrary;
   return fc.record({
-    [ALL_TIMES_KEY]: amount,
-    [DOSE_TIME_IDS[0]]: amount,
-    [DOSE_TIME_IDS[1]]: laterAmount,
-    [DOSE_TIME_IDS[2]]: laterAmount,
-    [DOSE_TIME_IDS[3]]: laterAmount,
+    [ALL_TIMES_KEY]: amountArbitrary,
+    [DOSE_TIME_IDS[0]]: amountArbitrary,
+    [DOSE_TIME_IDS[1]]: laterAmountArbitrary,
+    [DOSE_TIME_IDS[2]]: laterAmountArbitrary,
+    [DOSE_TIME_IDS[3]]: laterAmountArbitrary,
   });
 };
 
-const doseTimes = fc
+const doseTimesArbitrary = fc
   .uniqueArray(fc.nat(47), {minLength: 1, maxLength: DOSE_TIME_IDS.length})
   .map(halfHours =>
     halfHours.map((halfHour, index) => ({
@@ -66,7 +68,7 @@ export const createDosageValuesArbitrary = (
       dayOfMonth: createCountArbitrary(31),
       daysOn: createCountArbitrary(21),
       daysOff: createCountArbitrary(7),
-      doseTimes,
+      doseTimes: doseTimesArbitrary,
       amountPattern: fc.constantFrom('constant', 'byWeekday', 'taper'),
       isAmountByTime: fc.boolean(),
       amounts: createAmountsArbitrary(false),

@@ -22,6 +22,9 @@ export const createSchedule = (
   ...overrides,
 });
 
+export const createDailySchedules = (...times: string[]): Schedule[] =>
+  times.map(timeOfDay => createSchedule({timeOfDay}));
+
 export const createMedicine = (
   overrides: Partial<Medicine> = {},
 ): Medicine => ({

@@ -1,13 +1,11 @@
 import {v4 as createUuid} from 'uuid';
 import type {Mutation, Schedule} from '../../src/shared/api/types';
 import {
+  createDailySchedules,
   createMedicineMutations,
   createSchedule,
   type MedicineOptions,
 } from './medicines';
-
-const createDailySchedules = (...times: string[]): Schedule[] =>
-  times.map(timeOfDay => createSchedule({timeOfDay}));
 
 /** Weekday amounts and taper steps at one time of day share its `doseTimeId`. */
 const createSchedulesAt = (

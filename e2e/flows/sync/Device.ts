@@ -8,7 +8,6 @@ import {requestCode, signIn} from '../../../src/features/session/signIn';
 import {calculateStock} from '../../../src/features/stock/calculateStock';
 import {syncNow} from '../../../src/features/sync/syncNow';
 import type {DoseEvent, Mutation} from '../../../src/shared/api/types';
-import {FakeFontReader} from '../../../test/fakes/FakeFontReader';
 import {FakeKeyValueStorage} from '../../../test/fakes/FakeKeyValueStorage';
 import {FakeNetworkMonitor} from '../../../test/fakes/FakeNetworkMonitor';
 import {FakeTokenStorage} from '../../../test/fakes/FakeTokenStorage';
@@ -39,7 +38,7 @@ export class Device {
     return data;
   }
 
-  /** Cuts the previous store off from storage and the network, as killing its process does. */
+  /** Disconnects the previous store from storage and the network, as killing its process does. */
   async restart() {
     const {apiTransport, keyValueStorage, networkMonitor, tokenStorage} =
       this.services;
@@ -48,7 +47,6 @@ export class Device {
     this.services = {
       ...this.services,
       apiTransport: {...apiTransport},
-      fontReader: new FakeFontReader(),
       keyValueStorage: new FakeKeyValueStorage(),
       networkMonitor: new FakeNetworkMonitor(isOnline),
       tokenStorage: new FakeTokenStorage(),

@@ -74,7 +74,7 @@ test('removes a deleted member from a phone that has unsent changes for it', asy
   expect(second.state.entities.mutationQueue).toEqual([]);
 });
 
-test('lets a delete beat an edit made offline', async () => {
+test('keeps a medicine deleted when the other phone edited it offline', async () => {
   const {first, second} = await createTwoOfflineDevices();
   await first.commitMutations([
     {operation: 'delete', entityType: 'medicines', id: MEDICINE_ID},

@@ -73,7 +73,7 @@ def test_resent_take_and_undo_do_not_restore_the_answer(owner, member_id, rows):
     assert owner.pull_rows(member_id, "doseEvents") == [rows["doseEvents"]]
 
 
-def test_deletion_beats_a_create_that_arrives_later(owner, member_id):
+def test_deletion_overrides_a_create_that_arrives_later(owner, member_id):
     medicine = build_medicine()
 
     owner.push_mutations(member_id, build_delete("medicines", medicine))
@@ -82,7 +82,7 @@ def test_deletion_beats_a_create_that_arrives_later(owner, member_id):
     assert owner.pull_rows(member_id, "medicines") == []
 
 
-def test_deletion_beats_edits_before_and_after_it(owner, member_id, rows):
+def test_deletion_overrides_edits_before_and_after_it(owner, member_id, rows):
     edits = [
         build_update("records", rows["records"], title="Edited"),
         build_update("labReadings", rows["labReadings"], value=6),

@@ -1,4 +1,4 @@
-import {ApiError} from '../../shared/api/errors';
+import {ApiError, OK_STATUS} from '../../shared/api/errors';
 import type {Member} from '../../shared/api/types';
 import {i18n} from '../../shared/i18n';
 import {formatFileName} from '../../shared/services/formatFileName';
@@ -7,8 +7,6 @@ import {convertToLocalTime} from '../../shared/time';
 import {selectMemberData, selectMutationQueue} from '../entities/selectors';
 import {waitForUploads} from '../pages/waitForUploads';
 import {retryBackup} from '../sync/backupStatus';
-
-const HTTP_OK = 200;
 
 /** False also for a page that another phone has not uploaded yet. */
 const selectIsMemberBackedUp = (state: RootState, memberId: string): boolean =>
@@ -47,7 +45,7 @@ export const shareArchive =
         {name: fileName, mimeType: 'application/zip'},
       ),
     );
-    if (status !== HTTP_OK) {
+    if (status !== OK_STATUS) {
       throw new ApiError(status, null);
     }
   };

@@ -6,6 +6,7 @@ import {
 import {createMemberData} from '../../../test/factories/accounts';
 import {appendAnswers} from '../../../test/factories/answers';
 import {
+  createDailySchedules,
   createMedicineMutations,
   createSchedule,
   createScheduleVersion,
@@ -167,9 +168,7 @@ test('a course of 15 doses from Monday 14:00 ends on Saturday 08:00', () => {
       effectiveFrom: '2027-02-01T14:00',
       courseStartedAt: '2027-02-01T14:00',
       maxDoseCount: 15,
-      schedules: ['08:00', '14:00', '20:00'].map(timeOfDay =>
-        createSchedule({timeOfDay}),
-      ),
+      schedules: createDailySchedules('08:00', '14:00', '20:00'),
     },
   );
   const doseTimes = listDosesBetween(data, '2027-02-01', '2027-02-28').map(

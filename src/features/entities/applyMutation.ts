@@ -17,7 +17,7 @@ export const applyMutation = (
     return {...data, member: {...data.member, ...mutation.fields}};
   }
   const row = data[mutation.entityType][mutation.id];
-  // A delete beats an edit.
+  // A deletion takes precedence over an update.
   return row
     ? upsertRows(data, {[mutation.entityType]: [{...row, ...mutation.fields}]})
     : data;

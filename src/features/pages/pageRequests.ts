@@ -1,4 +1,4 @@
-import {ApiError, NetworkError} from '../../shared/api/errors';
+import {ApiError, NetworkError, OK_STATUS} from '../../shared/api/errors';
 import type {TransferRequest} from '../../shared/services/fileServices';
 import type {AppThunk} from '../../shared/store/types';
 import {storePageFile} from './pageFiles';
@@ -7,8 +7,6 @@ import {pageUploaded} from './pageTransfersSlice';
 import type {MemberPage} from './selectAllPages';
 
 type ProgressListener = TransferRequest['onProgress'];
-
-const HTTP_OK = 200;
 
 export const uploadPage =
   (page: MemberPage, uri: string, onProgress: ProgressListener): AppThunk =>
@@ -21,7 +19,7 @@ export const uploadPage =
         {uri, mimeType, name: getPageFileName(page)},
       ),
     );
-    if (status !== HTTP_OK) {
+    if (status !== OK_STATUS) {
       throw new ApiError(status, null);
     }
     dispatch(pageUploaded(id));

@@ -122,7 +122,7 @@ const listMedicineRows = (
   });
 };
 
-/** The chart for the fridge: one table per time of day, then the as-needed medicines. */
+/** Returns one table per time of day, then the as-needed medicines. */
 export const listTimetableTables = (
   data: MemberData,
   currentMedicines: MedicineDescription[],

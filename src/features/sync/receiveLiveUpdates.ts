@@ -1,5 +1,5 @@
 import {delay, noop} from 'es-toolkit';
-import {UNAUTHORIZED_STATUS} from '../../shared/api/errors';
+import {OK_STATUS, UNAUTHORIZED_STATUS} from '../../shared/api/errors';
 import type {Schemas} from '../../shared/api/types';
 import type {ApiTransport} from '../../shared/services/ApiTransport';
 import type {AppThunk} from '../../shared/store/types';
@@ -10,7 +10,6 @@ import {requestSync} from './syncNow';
 export const LINKING_QUERY_KEY = ['linking'];
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
-const OK_STATUS = 200;
 
 type Connection = {
   transport: ApiTransport;

@@ -6,11 +6,14 @@ const mockSendEnvelope = jest.fn();
 // Runs the real SDK with a transport that sends nothing.
 jest.mock('@sentry/react-native', () => {
   const sdk = jest.requireActual('@sentry/react-native');
-  const transport = () => ({send: mockSendEnvelope, flush: async () => true});
+  const createTransport = () => ({
+    send: mockSendEnvelope,
+    flush: async () => true,
+  });
   return {
     ...sdk,
     init: (options: object) =>
-      sdk.init({...options, enableNative: false, transport}),
+      sdk.init({...options, enableNative: false, transport: createTransport}),
   };
 });
 

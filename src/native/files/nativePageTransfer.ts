@@ -4,7 +4,7 @@ import {
   type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
 import {v4 as createUuid} from 'uuid';
-import {NetworkError} from '../../shared/api/errors';
+import {NetworkError, OK_STATUS} from '../../shared/api/errors';
 import {
   TRANSFER_IDLE_TIMEOUT_MS,
   type PageTransfer,
@@ -13,7 +13,6 @@ import {
 import {postFormData} from '../../shared/services/postFormData';
 import {convertToFileUri, deletePath} from './filePaths';
 
-const HTTP_OK = 200;
 const PROGRESS_INTERVAL_MS = 250;
 
 const downloadToPath = (
@@ -51,7 +50,7 @@ export const nativePageTransfer: PageTransfer = {
       const {statusCode} = await downloadToPath(request, path);
       return {
         status: statusCode,
-        temporaryUri: statusCode === HTTP_OK ? convertToFileUri(path) : null,
+        temporaryUri: statusCode === OK_STATUS ? convertToFileUri(path) : null,
       };
     } catch {
       await deletePath(path);

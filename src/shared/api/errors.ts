@@ -1,5 +1,6 @@
 import type {ErrorCode, Schemas} from './types';
 
+export const OK_STATUS = 200;
 export const UNAUTHORIZED_STATUS = 401;
 
 /** The server answered with an error status. `code` is null when a proxy answered for it. */

@@ -21,17 +21,17 @@ export class PdfTypeface {
 
   /** Returns printable lines. A word that is wider than `maxWidth` is broken between letters. */
   wrapText(text: string, size: number, maxWidth: number): string[] {
-    const measure = (part: string) => this.measureText(part, size);
+    const measureWidth = (part: string) => this.measureText(part, size);
     return breakTextIntoLines(
       convertToPrintable(text, this.characterSet),
       [' '],
       maxWidth,
-      measure,
+      measureWidth,
     )
       .map(line => line.trim())
       .flatMap(line =>
-        measure(line) > maxWidth
-          ? breakTextIntoLines(line, [''], maxWidth, measure)
+        measureWidth(line) > maxWidth
+          ? breakTextIntoLines(line, [''], maxWidth, measureWidth)
           : [line],
       );
   }

@@ -96,7 +96,7 @@ export class PdfWriter {
     });
   }
 
-  /** Without the note, a timetable's first page would look complete on the fridge. */
+  /** Without the note, a timetable's first page would look complete when read alone. */
   private addContinuationPage(): void {
     const text = i18n.t('summary:pdf.nextPage');
     const {weight, size} = TEXT_STYLES.name;
