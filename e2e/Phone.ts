@@ -84,8 +84,18 @@ export class Phone {
       .filter({visible: true});
   }
 
-  pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
-    return this.getControl(name, role).click();
+  async pressControl(
+    name: string | RegExp,
+    role: Role = 'button',
+  ): Promise<void> {
+    const control = this.getControl(name, role);
+    await control.waitFor();
+    // Playwright scrolls on each retry of a click that a DoubleTapGuard intercepts.
+    await this.page
+      .getByTestId('double-tap-overlay')
+      .first()
+      .waitFor({state: 'detached'});
+    await control.click();
   }
 
   enterText(label: string | RegExp, text: string): Promise<void> {
