@@ -1,4 +1,4 @@
-export type SentCode = {destination: string; code: string};
+type SentCode = {destination: string; code: string};
 
 export const DEV_API_URL = 'http://127.0.0.1:8000';
 

@@ -13,7 +13,7 @@ import {attachSamplePages} from './files/attachSamplePages';
 import {browserServices} from './services/browserServices';
 
 /** What the preview panel and the end-to-end tests can do to the simulated phone. */
-export type PhoneControls = {
+type PhoneControls = {
   store: AppStore;
   services: typeof browserServices;
   /** Also fires the notifications that are due by `time`. */

@@ -1,4 +1,3 @@
-import type {UnknownAction} from '@reduxjs/toolkit';
 import {MEMBER_ID} from '../test/factories/accounts';
 import {createRecordMutations, RECORD_ID} from '../test/factories/records';
 import type {Phone} from './Phone';
@@ -15,16 +14,6 @@ export const launchWithRecord = (
 
 export const attachSamplePages = (phone: Phone): Promise<void> =>
   phone.page.evaluate(() => window.phoneControls.attachSamplePages());
-
-export const dispatchAction = async (
-  phone: Phone,
-  action: UnknownAction,
-): Promise<void> => {
-  await phone.page.evaluate(
-    value => window.phoneControls.store.dispatch(value),
-    action,
-  );
-};
 
 /** Leaves the camera on the review of the last photo. */
 export const takePhotos = async (

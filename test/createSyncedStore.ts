@@ -4,8 +4,10 @@ import {createTestStore} from './createTestStore';
 import {createMember, createUser, MEMBER_ID} from './factories/accounts';
 import {createChangesPage} from './factories/changes';
 import {createMedicineMutations} from './factories/medicines';
-import {createFakeServices} from './fakes/createFakeServices';
-import {createJsonResponse, FakeApiTransport} from './fakes/FakeApiTransport';
+import {
+  createJsonResponse,
+  type FakeApiTransport,
+} from './fakes/FakeApiTransport';
 
 export const LIST_ROUTE = 'GET /members';
 export const PUSH_ROUTE = `PUT /members/${MEMBER_ID}/changes`;
@@ -35,18 +37,15 @@ export const addMemberRoutes = (
 
 /** An online phone with one medicine and an empty queue, whose server accepts everything. */
 export const createSyncedStore = async () => {
-  const transport = new FakeApiTransport();
+  const {store, services} = await createTestStore({
+    now: '2027-02-01T08:02Z',
+    mutations: createMedicineMutations(),
+  });
+  const transport = services.apiTransport;
   const member = createMember({version: 1});
   transport.setResponse('GET /users/me', createUser());
   transport.setResponse(LIST_ROUTE, {members: [member], removals: []});
   addMemberRoutes(transport, member);
-  const {store, services} = await createTestStore({
-    services: {
-      ...createFakeServices('2027-02-01T08:02Z'),
-      apiTransport: transport,
-    },
-    mutations: createMedicineMutations(),
-  });
   services.networkMonitor.setOnline(true);
   await store.dispatch(syncNow());
   transport.requestedRoutes.length = 0;

@@ -14,7 +14,7 @@ test('a double tap on Next does not skip the review', async ({phone}) => {
   // The guard ends on a timer, so pausing the clock makes the test independent of timing.
   await phone.page.clock.pauseAt('2027-02-01T08:10Z');
 
-  await phone.pressControl('Next');
+  await phone.getControl('Next').click();
   await phone.getControl('Save').click({force: true});
   await phone.page.clock.resume();
 

@@ -5,14 +5,11 @@ import {transferFailed} from '../../src/features/pages/pageTransfersSlice';
 import {MEMBER_ID} from '../../test/factories/accounts';
 import {createMedicineMutations} from '../../test/factories/medicines';
 import {createRecordMutations} from '../../test/factories/records';
+import {dispatchAction} from '../dispatchAction';
 import {API_URL} from '../environment';
 import {test} from '../fixtures';
 import type {Phone} from '../Phone';
-import {
-  attachSamplePages,
-  dispatchAction,
-  launchWithRecord,
-} from '../recordSetup';
+import {attachSamplePages, launchWithRecord} from '../recordSetup';
 import {signUp} from '../signIn';
 
 // Sequence numbers: 0 Margaret, 1 to 3 the medicine, 4 the parent, 5 to 8 the record.

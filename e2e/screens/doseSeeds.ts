@@ -1,4 +1,5 @@
 import {createDemoHousehold} from '../../dev/demo/createDemoHousehold';
+import {createMemberLink, PEER_USER_ID} from '../../test/factories/accounts';
 import {appendAnswers, createMedicineAt} from '../../test/factories/answers';
 import {
   createMedicineMutations,
@@ -7,8 +8,6 @@ import {
 import type {MemberSeed} from '../../test/seedAccount';
 
 export const LINKED_MEMBER_ID = '44444444-4444-4444-8444-444444444444';
-
-const LINKED_USER_ID = '55555555-5555-4555-8555-555555555555';
 
 const NINE_MEDICINES: MedicineOptions[] = [
   {name: 'Amlodipine', color: 'rose', stockQty: 0, version: {strength: '5 mg'}},
@@ -53,21 +52,18 @@ export const createLinkedMember = (): MemberSeed => {
     relation: 'parent',
     timeZone: 'Asia/Kolkata',
     linkStatus: 'linked',
-    link: {
-      ownerName: 'Margaret',
-      linkedUserId: LINKED_USER_ID,
+    link: createMemberLink({
       linkedUserName: 'Lakshmi',
       isLinkedUserPatient: true,
-      peerSyncedVersion: 0,
       peerSyncedAt: null,
-    },
+    }),
   };
   return {
     member,
     mutations: appendAnswers(
       createMedicineAt('05:00', '08:00', '13:30', '20:00'),
       ['2027-02-01T05:00', '2027-02-01T08:00'],
-      {member, userId: LINKED_USER_ID},
+      {member, userId: PEER_USER_ID},
     ),
   };
 };

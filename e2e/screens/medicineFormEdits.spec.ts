@@ -8,9 +8,9 @@ import {
 } from '../../test/factories/medicineChanges';
 import {createSchedule} from '../../test/factories/medicines';
 import {createTenPrescriptions} from '../../test/factories/tenPrescriptions';
+import {dispatchAction} from '../dispatchAction';
 import {expect, test} from '../fixtures';
 import type {Phone} from '../Phone';
-import {dispatchAction} from '../recordSetup';
 import {captureWhenShown, chooseAndContinue} from './medicineFormSteps';
 
 const launchWithMetformin = (phone: Phone, version = {}) =>

@@ -2,7 +2,7 @@ import {
   createDemoHousehold,
   PARENT_MEMBER_ID,
 } from '../../dev/demo/createDemoHousehold';
-import {MEMBER_ID} from '../../test/factories/accounts';
+import {MEMBER_ID, PEER_USER_ID} from '../../test/factories/accounts';
 import {
   createConflictingEdits,
   createEdit,
@@ -10,7 +10,6 @@ import {
   createOnceDaily,
   LINKED_MEMBER,
   MEDICINE_ID,
-  PEER_USER_ID,
 } from '../../test/factories/medicineChanges';
 import {createMedicineMutations} from '../../test/factories/medicines';
 import {

@@ -11,11 +11,11 @@ import {
 import {MEMBER_ID} from '../../test/factories/accounts';
 import {createBytes, PDF_BYTES} from '../../test/factories/fileContents';
 import {attachFiles} from '../attachFiles';
+import {dispatchAction} from '../dispatchAction';
 import {test} from '../fixtures';
 import type {Phone} from '../Phone';
 import {
   attachSamplePages,
-  dispatchAction,
   launchWithRecord,
   RECORD_PARAMS,
   takePhotos,

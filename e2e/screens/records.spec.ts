@@ -3,12 +3,9 @@ import {
   PARENT_MEMBER_ID,
 } from '../../dev/demo/createDemoHousehold';
 import {LAB_REPORT_ID, PRESCRIPTION_ID} from '../../dev/demo/demoRecords';
-import {MEMBER_ID} from '../../test/factories/accounts';
+import {MEMBER_ID, PEER_USER_ID} from '../../test/factories/accounts';
 import {createBytes, PDF_BYTES} from '../../test/factories/fileContents';
-import {
-  LINKED_MEMBER,
-  PEER_USER_ID,
-} from '../../test/factories/medicineChanges';
+import {LINKED_MEMBER} from '../../test/factories/medicineChanges';
 import {createRecordMutations} from '../../test/factories/records';
 import {attachFiles} from '../attachFiles';
 import {test} from '../fixtures';

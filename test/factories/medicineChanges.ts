@@ -3,6 +3,7 @@ import type {
   Mutation,
   ScheduleVersion,
 } from '../../src/shared/api/types';
+import {createMemberLink, PEER_USER_ID} from './accounts';
 import {
   createMedicineMutations,
   createSchedule,
@@ -11,7 +12,6 @@ import {
 } from './medicines';
 
 export const MEDICINE_ID = '44444444-4444-4444-8444-444444444444';
-export const PEER_USER_ID = '55555555-5555-4555-8555-555555555555';
 
 const FIRST_VERSION_ID = '66666666-6666-4666-8666-666666666666';
 const DOSE_TIME_ID = '77777777-7777-4777-8777-777777777777';
@@ -19,14 +19,7 @@ const DOSE_TIME_ID = '77777777-7777-4777-8777-777777777777';
 /** The member is shared with Anil, whose id is `PEER_USER_ID`. */
 export const LINKED_MEMBER: Partial<Member> = {
   linkStatus: 'linked',
-  link: {
-    ownerName: 'Margaret',
-    linkedUserId: PEER_USER_ID,
-    linkedUserName: 'Anil',
-    isLinkedUserPatient: false,
-    peerSyncedVersion: 0,
-    peerSyncedAt: null,
-  },
+  link: createMemberLink({peerSyncedAt: null}),
 };
 
 /** Every result has the same `doseTimeId`, as the edits of one daily time do. */

@@ -2,6 +2,7 @@ import {createMedicineStore} from '../../../test/createMedicineStore';
 import {
   createMemberData,
   MEMBER_ID,
+  PEER_USER_ID,
   USER_ID,
 } from '../../../test/factories/accounts';
 import {
@@ -10,7 +11,6 @@ import {
   createOnceDaily,
   LINKED_MEMBER,
   MEDICINE_ID,
-  PEER_USER_ID,
 } from '../../../test/factories/medicineChanges';
 import type {ScheduleVersion} from '../../shared/api/types';
 import {createDateTimeFormatter} from '../../shared/time';

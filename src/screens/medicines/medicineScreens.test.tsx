@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {getMemberData} from '../../../test/createTestStore';
+import {PEER_USER_ID} from '../../../test/factories/accounts';
 import {
   createConflictingEdits,
   createEdit,
   createEditableMedicine,
   createOnceDaily,
   LINKED_MEMBER,
-  PEER_USER_ID,
 } from '../../../test/factories/medicineChanges';
 import {createMedicineMutations} from '../../../test/factories/medicines';
 import {pressControl, renderApp} from '../../../test/renderApp';

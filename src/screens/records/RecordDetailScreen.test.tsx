@@ -1,11 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {getMemberData} from '../../../test/createTestStore';
-import {MEMBER_ID} from '../../../test/factories/accounts';
+import {MEMBER_ID, PEER_USER_ID} from '../../../test/factories/accounts';
 import {JPEG_BYTES, PDF_BYTES} from '../../../test/factories/fileContents';
-import {
-  LINKED_MEMBER,
-  PEER_USER_ID,
-} from '../../../test/factories/medicineChanges';
+import {LINKED_MEMBER} from '../../../test/factories/medicineChanges';
 import {createMedicineMutations} from '../../../test/factories/medicines';
 import {
   createRecordMutations,

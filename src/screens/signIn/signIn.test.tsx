@@ -3,10 +3,7 @@ import {startStore} from '../../../test/createTestStore';
 import {createUser, MEMBER_ID} from '../../../test/factories/accounts';
 import {createMedicineMutations} from '../../../test/factories/medicines';
 import {createFakeServices} from '../../../test/fakes/createFakeServices';
-import {
-  stubApiRoutes,
-  type StubbedRoutes,
-} from '../../../test/fakes/stubApiRoutes';
+import type {FakeApiTransport} from '../../../test/fakes/FakeApiTransport';
 import {
   enterText,
   openRoute,
@@ -20,40 +17,77 @@ import {selectMembers} from '../../features/members/selectors';
 import {commitAction} from '../../shared/store/commitAction';
 
 const NEW_TOKENS = {accessToken: 'new-access', refreshToken: 'new-refresh'};
-const CODE_SENT = {
-  'POST /auth/code/request': {body: {destination: 'margaret@example.com'}},
+const REQUEST_ROUTE = 'POST /auth/code/request';
+const VERIFY_ROUTE = 'POST /auth/code/verify';
+
+const addSignInRoutes = (transport: FakeApiTransport, user = createUser()) => {
+  transport.setResponse(REQUEST_ROUTE, {destination: 'margaret@example.com'});
+  transport.setResponse(VERIFY_ROUTE, {tokens: NEW_TOKENS, user});
 };
 
-const createVerifyRoute = (user = createUser()) => ({
-  'POST /auth/code/verify': {body: {tokens: NEW_TOKENS, user}},
-});
-
-const requestCode = async (routes: StubbedRoutes) => {
+/** A signed-out phone whose server accepts any code for `user`. */
+const renderWelcome = async (user = createUser()) => {
   const services = createFakeServices();
-  stubApiRoutes(services, routes);
+  addSignInRoutes(services.apiTransport, user);
   const store = await startStore(services);
   await renderStore(store);
+  return {store, services, transport: services.apiTransport};
+};
+
+const requestCode = async () => {
   await pressControl('Use my e-mail');
   await pressControl('I understand');
   await enterText('E-mail address', 'margaret@example.com');
   await pressControl('Send my code');
-  return {store, services};
 };
 
 const expireSession = (store: AppStore) =>
   act(() => store.dispatch(commitAction(sessionExpired())));
 
+test('offers only e-mail while the server has not confirmed an SMS gateway', async () => {
+  await renderWelcome();
+
+  expect(screen.getByRole('button', {name: /^Use my/})).toHaveAccessibleName(
+    'Use my e-mail',
+  );
+});
+
+test('shows the disclaimer only once', async () => {
+  await renderWelcome();
+  await pressControl('Use my e-mail');
+  await pressControl('I understand');
+  await pressControl('Back');
+
+  await pressControl('Use my e-mail');
+
+  expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
 describe('requesting a code', () => {
   test('asks to try again in a minute after a 429', async () => {
-    await requestCode({
-      'POST /auth/code/request': {status: 429, body: {code: 'rate_limited'}},
-    });
+    const {transport} = await renderWelcome();
+    transport.setResponse(REQUEST_ROUTE, {code: 'rate_limited'}, 429);
+
+    await requestCode();
 
     expect(await screen.findByText(/try again in a minute/)).toBeOnTheScreen();
   });
 
+  test('requests another code on "Send a new code"', async () => {
+    const {transport} = await renderWelcome();
+    await requestCode();
+
+    await pressControl('Send a new code');
+
+    await screen.findByText('A new code is on its way.');
+    expect(transport.countRequests(REQUEST_ROUTE)).toBe(2);
+  });
+
   test('keeps the typed address when there is no connection', async () => {
-    await requestCode({});
+    const {transport} = await renderWelcome();
+    delete transport.handlers[REQUEST_ROUTE];
+
+    await requestCode();
 
     await screen.findByText(/There is no connection/);
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
@@ -68,10 +102,9 @@ describe('entering the code', () => {
     ['code_expired', /That code has expired/],
     ['code_exhausted', /That code was tried too many times/],
   ])('explains the error %s', async (code, expectedMessage) => {
-    await requestCode({
-      ...CODE_SENT,
-      'POST /auth/code/verify': {status: 400, body: {code}},
-    });
+    const {transport} = await renderWelcome();
+    transport.setResponse(VERIFY_ROUTE, {code}, 400);
+    await requestCode();
 
     await enterText('6-digit code', '123456');
 
@@ -79,10 +112,8 @@ describe('entering the code', () => {
   });
 
   test('signs in after six digits on the keypad', async () => {
-    const {services} = await requestCode({
-      ...CODE_SENT,
-      ...createVerifyRoute(),
-    });
+    const {services} = await renderWelcome();
+    await requestCode();
 
     for (const digit of '120456') {
       await pressControl(digit);
@@ -93,7 +124,9 @@ describe('entering the code', () => {
   });
 
   test('reads a pasted code that contains spaces', async () => {
-    await requestCode(CODE_SENT);
+    const {transport} = await renderWelcome();
+    delete transport.handlers[VERIFY_ROUTE];
+    await requestCode();
 
     await enterText('6-digit code', ' 123 456 ');
 
@@ -102,10 +135,10 @@ describe('entering the code', () => {
   });
 
   test('records when a new user accepted the disclaimer', async () => {
-    const {store} = await requestCode({
-      ...CODE_SENT,
-      ...createVerifyRoute(createUser({disclaimerAcceptedAt: null})),
-    });
+    const {store} = await renderWelcome(
+      createUser({disclaimerAcceptedAt: null}),
+    );
+    await requestCode();
 
     await enterText('6-digit code', '123456');
 
@@ -168,7 +201,7 @@ describe('an expired session', () => {
 
   test('returns to Home after signing in again', async () => {
     const {store, services} = await renderApp();
-    stubApiRoutes(services, {...CODE_SENT, ...createVerifyRoute()});
+    addSignInRoutes(services.apiTransport);
     await expireSession(store);
 
     await pressControl('Send my code');
@@ -179,10 +212,7 @@ describe('an expired session', () => {
 
   test('does not store the tokens of a different user', async () => {
     const {store, services} = await renderApp();
-    stubApiRoutes(services, {
-      ...CODE_SENT,
-      ...createVerifyRoute(createUser({id: 'other-user'})),
-    });
+    addSignInRoutes(services.apiTransport, createUser({id: 'other-user'}));
     await expireSession(store);
 
     await pressControl('Send my code');
