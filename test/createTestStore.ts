@@ -16,17 +16,22 @@ export type TestStoreOptions = AccountSeed & {
   mutations?: Mutation[];
 };
 
-/** Starts the app's store on whatever `services` has stored, as a restart does. */
-export const startStore = async (services: Services) => {
+export const createUnloadedStore = (services: Services) => {
   const store = createStore(services);
-  const {queryClient, persistence} = store.extra;
+  const {queryClient} = store.extra;
   const {queries, mutations} = queryClient.getDefaultOptions();
   // A garbage-collection timer would keep the test process alive.
   queryClient.setDefaultOptions({
     queries: {...queries, gcTime: Infinity},
     mutations: {...mutations, gcTime: Infinity},
   });
-  await persistence.loadState();
+  return store;
+};
+
+/** Starts the app's store on whatever `services` has stored, as a restart does. */
+export const startStore = async (services: Services) => {
+  const store = createUnloadedStore(services);
+  await store.extra.persistence.loadState();
   return store;
 };
 

@@ -1,8 +1,7 @@
 import {render, screen} from '@testing-library/react-native';
-import {createTestStore} from '../../test/createTestStore';
+import {createTestStore, createUnloadedStore} from '../../test/createTestStore';
 import {pressControl, renderApp} from '../../test/renderApp';
 import {App} from './App';
-import {createStore} from './store/createStore';
 
 test('opens a tab from the tab bar', async () => {
   await renderApp();
@@ -17,7 +16,7 @@ test('opens the stored account on retry after a failed storage read', async () =
   jest
     .spyOn(services.keyValueStorage, 'getMany')
     .mockRejectedValueOnce(new Error('read failed'));
-  render(<App store={createStore(services)} />);
+  render(<App store={createUnloadedStore(services)} />);
 
   await pressControl('Try again');
 
