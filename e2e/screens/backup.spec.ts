@@ -11,6 +11,7 @@ import {test} from '../fixtures';
 import type {Phone} from '../Phone';
 import {attachSamplePages, launchWithRecord} from '../recordSetup';
 import {signUp} from '../signIn';
+import {captureAtText} from './captureAtText';
 
 // Sequence numbers: 0 Margaret, 1 to 3 the medicine, 4 the parent, 5 to 8 the record.
 const MEMBERS = [
@@ -43,15 +44,10 @@ const commitAction = (phone: Phone, action: UnknownAction) =>
     action,
   );
 
-const captureStatus = async (phone: Phone, text: RegExp, name: string) => {
-  await phone.getText(text).first().scrollIntoViewIfNeeded();
-  await phone.captureScreen(name);
-};
-
 test('everything is backed up', async ({phone}) => {
   await signUp(phone);
   await phone.openRoute('Settings');
-  await captureStatus(phone, /^On a new phone/, 'backup-complete');
+  await captureAtText(phone, /^On a new phone/, 'backup-complete');
 });
 
 test('changes are unsent', async ({phone}) => {
@@ -61,16 +57,16 @@ test('changes are unsent', async ({phone}) => {
   await phone.pressControl('Done');
   await phone.getText('Add medicines from this prescription').waitFor();
   await phone.openRoute('Settings');
-  await captureStatus(phone, /^This phone is offline/, 'backup-offline');
+  await captureAtText(phone, /^This phone is offline/, 'backup-offline');
 
   // The seeded tokens are not valid, so no request may reach the server.
   await phone.page.route(`${API_URL}/**`, () => {});
   await phone.setOnline(true);
-  await captureStatus(phone, /^Backing up now/, 'backup-sending');
+  await captureAtText(phone, /^Backing up now/, 'backup-sending');
 
   await phone.page.route(`${API_URL}/**`, route => route.abort());
   await phone.pressControl('Back up now');
-  await captureStatus(phone, /^Backup did not work/, 'backup-failing');
+  await captureAtText(phone, /^Backup did not work/, 'backup-failing');
 });
 
 test('a page was refused', async ({phone}) => {
@@ -82,16 +78,16 @@ test('a page was refused', async ({phone}) => {
     transferFailed({pageId, failure: 'quotaExceeded'}),
   );
   await phone.openRoute('Settings');
-  await captureStatus(phone, /^A page could not/, 'backup-page-rejected');
+  await captureAtText(phone, /^A page could not/, 'backup-page-rejected');
 });
 
 test('the session has expired', async ({phone}) => {
   await phone.launchSeeded({members: MEMBERS});
   await commitAction(phone, sessionExpired());
   await phone.pressControl('Not now');
-  await captureStatus(phone, /^Backup has stopped/, 'backup-expired-home');
+  await captureAtText(phone, /^Backup has stopped/, 'backup-expired-home');
   await phone.openRoute('Settings');
-  await captureStatus(phone, /^Sign in again/, 'backup-expired-settings');
+  await captureAtText(phone, /^Sign in again/, 'backup-expired-settings');
 });
 
 test('changes were rejected', async ({phone}) => {
@@ -105,7 +101,7 @@ test('changes were rejected', async ({phone}) => {
       8: {status: 'rejected', reason: 'not_found'},
     }),
   );
-  await captureStatus(phone, /could not be backed up/, 'backup-rejected-home');
+  await captureAtText(phone, /could not be backed up/, 'backup-rejected-home');
   await phone.pressControl(/See why$/);
   await phone.captureScreen('backup-rejected-list');
 
@@ -113,5 +109,5 @@ test('changes were rejected', async ({phone}) => {
   await phone.captureScreen('backup-rejected-discard');
   await phone.pressControl('Yes, discard it');
   await phone.pressControl(/^Try again: Hydrochlorothiazide/);
-  await captureStatus(phone, /^Nothing needs/, 'backup-rejected-empty');
+  await captureAtText(phone, /^Nothing needs/, 'backup-rejected-empty');
 });

@@ -3,6 +3,7 @@ import {createMedicineMutations} from '../../test/factories/medicines';
 import {createTenPrescriptions} from '../../test/factories/tenPrescriptions';
 import {expect, test} from '../fixtures';
 import {performDoubleTap} from '../performDoubleTap';
+import {rejectStorageWrites} from '../rejectStorageWrites';
 import {
   createDemoSeed,
   createLinkedMember,
@@ -105,10 +106,7 @@ test('reminders are not set up', async ({phone}) => {
 
 test('a failed write', async ({phone}) => {
   await phone.launchSeeded({members: [{mutations: createMedicineAt('08:00')}]});
-  await phone.page.evaluate(() => {
-    window.phoneControls.services.keyValueStorage.setMany = () =>
-      Promise.reject(new Error('simulated storage failure'));
-  });
+  await rejectStorageWrites(phone);
   await phone.pressControl('Taken');
   await phone.getText(/^That was not saved/).waitFor();
   await phone.captureScreen('home-save-failed');

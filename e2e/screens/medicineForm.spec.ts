@@ -6,6 +6,7 @@ import {MEMBER_ID} from '../../test/factories/accounts';
 import {addMedicine} from '../addMedicine';
 import {expect, test} from '../fixtures';
 import type {Phone} from '../Phone';
+import {rejectStorageWrites} from '../rejectStorageWrites';
 import {captureWhenShown, chooseAndContinue} from './medicineFormSteps';
 
 const LONG_MEMBER_NAME = 'Bartholomew Montgomery-Featherstonehaugh';
@@ -162,10 +163,7 @@ test('the confirmations and a failed save', async ({phone}) => {
   await phone.pressControl('Back');
   await captureWhenShown(phone, 'without this change?', 'undo');
   await phone.pressControl('Go back');
-  await phone.page.evaluate(() => {
-    window.phoneControls.services.keyValueStorage.setMany = () =>
-      Promise.reject(new Error('simulated storage failure'));
-  });
+  await rejectStorageWrites(phone);
   await phone.pressControl('Save for Dad');
   await captureWhenShown(phone, 'That was not saved', 'save-failed');
 });

@@ -4,6 +4,7 @@ import type {ReminderPermissions} from '../../src/shared/services/ReminderSchedu
 import {createTenPrescriptionMutations} from '../../test/factories/tenPrescriptions';
 import {test} from '../fixtures';
 import type {Phone} from '../Phone';
+import {captureAtText} from './captureAtText';
 
 const LONG_NAME = 'Margarethe Featherstonehaugh-Cholmondley';
 
@@ -16,29 +17,24 @@ const setPermissions = (phone: Phone, permissions: ReminderPermissions) =>
     returnToApp();
   }, permissions);
 
-const captureWithText = async (phone: Phone, text: string, name: string) => {
-  await phone.getText(text).first().scrollIntoViewIfNeeded();
-  await phone.captureScreen(`reminderSettings-${name}`);
-};
-
 test('reminder set-up', async ({phone}) => {
   await phone.launchSeeded({
     members: createDemoHousehold(),
     isReminderSetupComplete: false,
   });
   await setPermissions(phone, {notifications: false, exactAlarms: false});
-  await captureWithText(phone, 'Set up reminders', 'banner-setup');
+  await captureAtText(phone, 'Set up reminders', 'reminder-banner-setup');
   await phone.pressControl(/Set up reminders$/);
-  await captureWithText(phone, 'Get a reminder', 'setup-prompt');
+  await captureAtText(phone, 'Get a reminder', 'reminder-setup-prompt');
   await phone.pressControl('Turn on reminders');
-  await captureWithText(phone, 'cannot ring yet', 'setup-denied');
+  await captureAtText(phone, 'cannot ring yet', 'reminder-setup-denied');
   await setPermissions(phone, {notifications: true});
-  await captureWithText(phone, 'Ring right on time', 'setup-alarms');
+  await captureAtText(phone, 'Ring right on time', 'reminder-setup-alarms');
   await phone.pressControl('Not now');
-  await captureWithText(phone, 'Show medicine names?', 'setup-names');
+  await captureAtText(phone, 'Show medicine names?', 'reminder-setup-names');
   await phone.pressControl('Done');
   await setPermissions(phone, {notifications: false});
-  await captureWithText(phone, 'Reminders cannot ring', 'banner-denied');
+  await captureAtText(phone, 'Reminders cannot ring', 'reminder-banner-denied');
 });
 
 test('check my reminders', async ({phone}) => {
@@ -48,19 +44,23 @@ test('check my reminders', async ({phone}) => {
     ],
   });
   await phone.openRoute('ReminderCheck');
-  await captureWithText(phone, 'Ready to ring', 'check-ready');
+  await captureAtText(phone, 'Ready to ring', 'reminder-check-ready');
   await setPermissions(phone, {
     sound: false,
     exactAlarms: false,
     battery: false,
   });
-  await captureWithText(phone, 'Needs your attention', 'check-attention');
+  await captureAtText(
+    phone,
+    'Needs your attention',
+    'reminder-check-attention',
+  );
   await setPermissions(phone, {
     notifications: false,
     sound: undefined,
     battery: true,
   });
-  await captureWithText(phone, 'Turned off', 'check-denied');
+  await captureAtText(phone, 'Turned off', 'reminder-check-denied');
   await phone.page.evaluate(() => {
     window.phoneControls.services.reminderScheduler.schedule = () =>
       Promise.reject(new Error('simulated scheduling failure'));
@@ -70,12 +70,16 @@ test('check my reminders', async ({phone}) => {
     sound: true,
     exactAlarms: true,
   });
-  await captureWithText(phone, 'Some are not set', 'check-failed');
+  await captureAtText(phone, 'Some are not set', 'reminder-check-failed');
   await phone.pressControl('Back');
-  await captureWithText(phone, 'Some reminders are not set', 'banner-failed');
+  await captureAtText(
+    phone,
+    'Some reminders are not set',
+    'reminder-banner-failed',
+  );
   await phone.pressControl(/Check my reminders$/);
   await phone.pressControl(/Rings here/, 'switch');
-  await captureWithText(phone, 'Nothing to ring for', 'check-empty');
+  await captureAtText(phone, 'Nothing to ring for', 'reminder-check-empty');
 });
 
 test('check my reminders before the first reconciliation ends', async ({
@@ -89,15 +93,15 @@ test('check my reminders before the first reconciliation ends', async ({
   }, scheduleStatusChanged.type);
   await phone.openRoute('ReminderCheck');
   await phone.page.getByRole('progressbar').waitFor();
-  await phone.captureScreen('reminderSettings-check-loading');
+  await phone.captureScreen('reminder-check-loading');
 });
 
 test('reminder sound', async ({phone}) => {
   await phone.launchSeeded();
   await phone.openRoute('ReminderSound');
-  await captureWithText(phone, 'Marimba', 'sound');
+  await captureAtText(phone, 'Marimba', 'reminder-sound');
   await setPermissions(phone, {notifications: false});
-  await captureWithText(phone, 'Reminders cannot ring', 'sound-denied');
+  await captureAtText(phone, 'Reminders cannot ring', 'reminder-sound-denied');
 });
 
 test('time-zone question', async ({phone}) => {
@@ -107,12 +111,12 @@ test('time-zone question', async ({phone}) => {
     window.phoneControls.services.deviceLocale.timeZone = 'Asia/Kolkata';
   });
   await phone.setTime(now);
-  await captureWithText(phone, 'Kolkata time', 'zone-banner');
+  await captureAtText(phone, 'Kolkata time', 'reminder-zone-banner');
   await phone.pressControl(/Keep or change$/);
   await phone.pressControl('Save for me');
-  await captureWithText(phone, 'Choose one first', 'zone-required');
+  await captureAtText(phone, 'Choose one first', 'reminder-zone-required');
   await phone.pressControl(/^Keep London times/, 'radio');
-  await phone.captureScreen('reminderSettings-zone-choice');
+  await phone.captureScreen('reminder-zone-choice');
   await phone.openRoute('ReminderCheck');
-  await captureWithText(phone, 'Follows London time', 'check-zones');
+  await captureAtText(phone, 'Follows London time', 'reminder-check-zones');
 });

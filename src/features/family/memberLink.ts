@@ -8,7 +8,7 @@ import {selectMemberLabel} from '../members/memberLabel';
 import {selectMembers} from '../members/selectors';
 
 /** The other account of a linked member, and the user's part in the link. */
-export type LinkPeer = {
+type LinkPeer = {
   name: string;
   userRole: 'owner' | 'ownerOfPatient' | 'patient' | 'caregiver';
 };

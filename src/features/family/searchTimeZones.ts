@@ -6,7 +6,7 @@ import {normalizeSearchText} from '../../shared/text/normalizeText';
 const MIN_QUERY_LENGTH = 2;
 const MAX_RESULT_COUNT = 12;
 
-export type TimeZoneResult = {
+type TimeZoneResult = {
   timeZone: string;
   countryName: string;
   cityNames: string[];

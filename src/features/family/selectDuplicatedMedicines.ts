@@ -7,7 +7,7 @@ import {selectMemberDataById} from '../entities/selectors';
 import {findSameNameMedicine} from '../medicineForm/findSameNameMedicine';
 import {listOwnMemberData} from '../members/listVisibleMembers';
 
-export type DuplicatedMedicine = {memberId: string; medicine: Medicine};
+type DuplicatedMedicine = {memberId: string; medicine: Medicine};
 
 /**
  * Members are never merged, so a patient who joins a family can have one medicine under two own

@@ -10,7 +10,7 @@ import {selectMembers} from '../members/selectors';
 import {selectIsReminderSetupComplete} from '../reminders/remindersSlice';
 import {selectHasCompletedFirstSync} from '../sync/selectors';
 
-export type OnboardingStage = 'restore' | 'ownName' | 'complete';
+type OnboardingStage = 'restore' | 'ownName' | 'complete';
 
 export const selectOnboardingStage = (state: RootState): OnboardingStage => {
   if (!selectHasCompletedFirstSync(state)) {

@@ -3,8 +3,8 @@ import {AppState} from 'react-native';
 import {getStockQuantity, listDoseStatuses} from '../../../test/doseQueries';
 import {appendAnswers, createMedicineAt} from '../../../test/factories/answers';
 import {
+  createDailySchedules,
   createMedicineMutations,
-  createSchedule,
 } from '../../../test/factories/medicines';
 import {pressControl, renderApp} from '../../../test/renderApp';
 import {reconcileNotifications} from '../../features/reminders/reconcileNotifications';
@@ -40,15 +40,12 @@ test('resuming the next morning shows the new date and its due dose', async () =
 });
 
 test('two taps on Taken answer one dose', async () => {
-  const schedules = ['08:00', '20:00'].map(timeOfDay =>
-    createSchedule({timeOfDay}),
-  );
   const {store, services} = await renderApp({
     now: '2027-02-01T08:02Z',
     mutations: createMedicineMutations({
       id: 'metformin',
       stockQty: 10,
-      version: {schedules},
+      version: {schedules: createDailySchedules('08:00', '20:00')},
     }),
   });
   const button = screen.getByRole('button', {name: 'Taken'});

@@ -20,7 +20,7 @@ export type RefillTarget = {
 };
 
 /** What a notification is about. Reconciliation leaves a `message` unchanged. */
-export type NotificationTarget =
+type NotificationTarget =
   DoseTarget | RefillTarget | {type: 'scheduleExpiry'} | {type: 'message'};
 
 export type NotificationRequest = {
