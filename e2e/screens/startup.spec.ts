@@ -19,3 +19,11 @@ test('storage is being read', async ({phone}) => {
   await phone.page.getByRole('progressbar').waitFor();
   await phone.captureScreen('startup-loading');
 });
+
+test('a screen throws while rendering', async ({phone}) => {
+  await phone.launchSeeded();
+  // This route reads parameters that are not passed.
+  await phone.openRoute('MemberDetail');
+  await phone.getText('Something went wrong').waitFor();
+  await phone.captureScreen('crash');
+});
