@@ -54,4 +54,5 @@ export const signUp = async (
 export const completeReminderSetup = async (phone: Phone): Promise<void> => {
   await phone.pressControl('Turn on reminders');
   await phone.pressControl('Done');
+  await phone.getControl('Done').waitFor({state: 'hidden'});
 };
